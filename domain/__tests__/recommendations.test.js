@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { GENERAL_QUESTIONS } from '../../content/generalQuestions';
 import { LAYER_QUESTIONS } from '../../content/layerQuestions';
