@@ -1,0 +1,34 @@
+import { actions } from './actions';
+import { common } from './common';
+import { compare } from './compare';
+import { errors } from './errors';
+import { fields } from './fields';
+import { infiltration } from './infiltration';
+import { location } from './location';
+import { measures } from './measures';
+import { results } from './results';
+import { sessions } from './sessions';
+import { settings } from './settings';
+import { structure } from './structure';
+import { subtests } from './subtests';
+import { trends } from './trends';
+import { validation } from './validation';
+
+/** The interface strings by scope, each as `{ en, sv }`. */
+export const STRINGS = {
+  actions,
+  common,
+  compare,
+  errors,
+  fields,
+  infiltration,
+  location,
+  measures,
+  results,
+  sessions,
+  settings,
+  structure,
+  subtests,
+  trends,
+  validation,
+};

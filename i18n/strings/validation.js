@@ -1,0 +1,33 @@
+/** The messages for the error codes of domain/schemas/ and domain/numberInput.js. */
+export const validation = {
+  en: {
+    correctInputs: 'Correct what is marked in red',
+    nameRequired: 'Name required',
+    nameInUse: 'Another field already has this name',
+    textRequired: 'Write what is to be done',
+    subtestRequired: 'Choose at least one subtest',
+    futureDate: 'The date cannot be in the future',
+    tooLong: 'Use at most %{maxLength} characters',
+    outOfRange: 'Enter %{range}',
+    notANumber: 'Enter a number, %{range}',
+    notAnInteger: 'Enter a whole number, %{range}',
+    ambiguous: 'This can be read in two ways. Write %{whole} or %{decimal}',
+    depthOrder: 'Must be deeper than the line above it in the photo',
+    depthInUse: 'There is already a line at this depth',
+  },
+  sv: {
+    correctInputs: 'Rätta det som är markerat med rött',
+    nameRequired: 'Namn krävs',
+    nameInUse: 'Ett annat skifte heter redan så',
+    textRequired: 'Skriv vad som ska göras',
+    subtestRequired: 'Välj minst ett deltest',
+    futureDate: 'Datumet kan inte ligga i framtiden',
+    tooLong: 'Skriv högst %{maxLength} tecken',
+    outOfRange: 'Ange %{range}',
+    notANumber: 'Ange ett tal, %{range}',
+    notAnInteger: 'Ange ett heltal, %{range}',
+    ambiguous: 'Talet kan läsas på två sätt. Skriv %{whole} eller %{decimal}',
+    depthOrder: 'Måste vara djupare än linjen ovanför i bilden',
+    depthInUse: 'Det finns redan en linje på det djupet',
+  },
+};
