@@ -1,0 +1,12 @@
+import { getLayerScoreTone } from '../../domain/layerScore';
+import { useTranslator } from '../../providers/translator';
+import { Badge } from '../ui/Badge';
+import { TONE_ICONS } from './toneIcons';
+
+/** The word for a layer score, or for the whole score nearest to a topsoil score. */
+export function LayerScoreBadge({ score }) {
+  const { t } = useTranslator();
+  const tone = getLayerScoreTone(score);
+  const label = t(`results.layerScores.${Math.round(score)}`);
+  return <Badge tone={tone} icon={TONE_ICONS[tone]} label={label} />;
+}

@@ -1,0 +1,6 @@
+export const TONE_ICONS = {
+  good: 'check-circle',
+  watch: 'eye',
+  problem: 'alert',
+  neutral: 'minus-circle-outline',
+};

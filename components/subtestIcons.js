@@ -1,0 +1,5 @@
+export const SUBTEST_ICONS = {
+  general: 'clipboard-text-outline',
+  structure: 'shovel',
+  infiltration: 'water',
+};

@@ -1,0 +1,43 @@
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, Portal, useTheme } from 'react-native-paper';
+import { useTranslator } from '../../providers/translator';
+import { contentColumn, radii, spacing } from '../../theme/metrics';
+import { useAnnouncement } from './useAnnouncement';
+
+const MAX_HEIGHT_RATIO = 0.8;
+const MAX_WIDTH = 480;
+
+/** A panel above the screen, at its 'center' or 'bottom'. Android Back calls `onDismiss`. */
+export function ModalPanel({ isVisible, position, title, onDismiss, children }) {
+  const { colors } = useTheme();
+  const { t } = useTranslator();
+  const { height } = useWindowDimensions();
+  useAnnouncement(isVisible && title);
+
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
+  return (
+    <Portal>
+      <Modal
+        visible={isVisible}
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        style={styles[position]}
+        contentContainerStyle={[styles.panel, { backgroundColor: colors.surface }]}
+      >
+        <View role="dialog" aria-label={title} style={{ maxHeight: height * MAX_HEIGHT_RATIO }}>
+          {children}
+        </View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { justifyContent: 'center', padding: spacing.xl },
+  bottom: { justifyContent: 'flex-end', padding: spacing.sm },
+  panel: { ...contentColumn, maxWidth: MAX_WIDTH, borderRadius: radii.hero },
+});
