@@ -1,0 +1,63 @@
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { GeneralAnswerList } from '../../components/results/GeneralAnswerList';
+import { RateCard } from '../../components/results/RateCard';
+import { SUBTEST_ICONS } from '../../components/subtestIcons';
+import { HeroCard } from '../../components/ui/HeroCard';
+import { joinDetails } from '../../i18n/formatters';
+import { useTranslator } from '../../providers/translator';
+import { KeyFigures } from './KeyFigures';
+import { RemainingSubtests } from './RemainingSubtests';
+import { ResultHeaderActions } from './ResultHeaderActions';
+import { SessionFacts } from './SessionFacts';
+import { SessionRecommendations } from './SessionRecommendations';
+import { StructureResult } from './StructureResult';
+import { SubtestSection } from './SubtestSection';
+import { useSessionActions } from './useSessionResult';
+
+export function SessionResult({ session, field, actionItems }) {
+  const { t, formatDate } = useTranslator();
+  const { openSubtest, addSubtest, handleDelete } = useSessionActions(session);
+  const { general, structure, infiltration } = session;
+  const [firstOpenSubtest] = session.openSubtests;
+
+  return (
+    <Screen
+      title={formatDate(session.date)}
+      subtitle={joinDetails(field.name, session.siteName)}
+      actions={<ResultHeaderActions session={session} onDelete={handleDelete} />}
+    >
+      <ScrollContent>
+        {firstOpenSubtest && (
+          <HeroCard
+            icon={SUBTEST_ICONS[firstOpenSubtest]}
+            title={t('sessions.continue')}
+            subtitle={t(`subtests.names.${firstOpenSubtest}`)}
+            onPress={() => openSubtest(firstOpenSubtest)}
+          />
+        )}
+        <KeyFigures session={session} />
+        {structure && (
+          <SubtestSection session={session} subtest="structure" onEdit={openSubtest}>
+            <StructureResult structure={structure} />
+          </SubtestSection>
+        )}
+        <SessionRecommendations session={session} field={field} actionItems={actionItems} />
+        {infiltration && (
+          <SubtestSection session={session} subtest="infiltration" onEdit={openSubtest}>
+            {infiltration.levels.map((level) => (
+              <RateCard key={level.id} level={level} />
+            ))}
+          </SubtestSection>
+        )}
+        {general && (
+          <SubtestSection session={session} subtest="general" onEdit={openSubtest}>
+            <GeneralAnswerList answers={general.answers} />
+          </SubtestSection>
+        )}
+        <RemainingSubtests session={session} onOpen={openSubtest} onAdd={addSubtest} />
+        <SessionFacts session={session} />
+      </ScrollContent>
+    </Screen>
+  );
+}
