@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { HeroCard } from '../../components/ui/HeroCard';
+import { Notice } from '../../components/ui/Notice';
+import { Section } from '../../components/ui/Section';
+import { joinDetails } from '../../i18n/formatters';
+import { useTranslator } from '../../providers/translator';
+import { spacing } from '../../theme/metrics';
+import { ShortcutCard } from './ShortcutCard';
+import { Trends } from './Trends';
+
+/** Everything above a field's timeline. */
+export function FieldOverview({ field, sessions, actionItems }) {
+  const navigation = useNavigation();
+  const { t, formatDate } = useTranslator();
+  const openScreen = (routeName) => navigation.navigate(routeName, { fieldId: field.id });
+  const [latestSession] = sessions;
+  const doneCount = actionItems.filter((item) => item.done).length;
+
+  return (
+    <>
+      <HeroCard
+        icon="shovel"
+        title={t('sessions.new')}
+        subtitle={
+          latestSession
+            ? t('fields.lastTest', { date: formatDate(latestSession.date) })
+            : t('fields.firstTest')
+        }
+        onPress={() => openScreen('NewSession')}
+      />
+      <View style={styles.shortcuts}>
+        <ShortcutCard
+          icon="format-list-checks"
+          title={t('actions.title')}
+          description={joinDetails(
+            t('actions.openCount', { count: actionItems.length - doneCount }),
+            t('actions.doneCount', { count: doneCount }),
+          )}
+          onPress={() => openScreen('ActionList')}
+        />
+      </View>
+      {field.notes !== null && <Notice icon="note-text-outline" message={field.notes} />}
+      <Trends sessions={sessions} actionItems={actionItems} />
+      {latestSession && (
+        <Section
+          title={t('fields.tests')}
+          suffix={sessions.length}
+          style={styles.timelineHeading}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  timelineHeading: { marginBottom: -spacing.md },
+});
