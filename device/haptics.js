@@ -1,0 +1,6 @@
+import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+
+export const haptics = {
+  signalSelection: () => selectionAsync(),
+  signalImpact: () => impactAsync(ImpactFeedbackStyle.Medium),
+};

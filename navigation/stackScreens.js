@@ -1,0 +1,38 @@
+import { AboutScreen } from '../screens/about/AboutScreen';
+import { ActionEditorScreen } from '../screens/actionEditor/ActionEditorScreen';
+import { ActionListScreen } from '../screens/actionList/ActionListScreen';
+import { CompareScreen } from '../screens/compare/CompareScreen';
+import { FieldDetailScreen } from '../screens/fieldDetail/FieldDetailScreen';
+import { FieldEditorScreen } from '../screens/fieldEditor/FieldEditorScreen';
+import { MeasureDetailScreen } from '../screens/measures/MeasureDetailScreen';
+import { MeasurePickerScreen } from '../screens/measures/MeasurePickerScreen';
+import { PhotoScreen } from '../screens/photo/PhotoScreen';
+import { EditSessionScreen } from '../screens/sessionEditor/EditSessionScreen';
+import { NewSessionScreen } from '../screens/sessionEditor/NewSessionScreen';
+import { SessionResultScreen } from '../screens/sessionResult/SessionResultScreen';
+import { GuidanceScreen } from '../screens/subtest/guidance/GuidanceScreen';
+import { SubtestScreen } from '../screens/subtest/SubtestScreen';
+import { TabNavigator } from './TabNavigator';
+
+/** The stack's screens by route name. `getComponent` defers loading a screen until it opens. */
+export const STACK_SCREENS = {
+  About: { getComponent: () => AboutScreen },
+  ActionEditor: { getComponent: () => ActionEditorScreen },
+  ActionList: { getComponent: () => ActionListScreen },
+  Compare: { getComponent: () => CompareScreen },
+  EditSession: { getComponent: () => EditSessionScreen },
+  FieldDetail: { getComponent: () => FieldDetailScreen },
+  FieldEditor: { getComponent: () => FieldEditorScreen },
+  Guidance: { getComponent: () => GuidanceScreen },
+  MeasureDetail: { getComponent: () => MeasureDetailScreen },
+  MeasurePicker: { getComponent: () => MeasurePickerScreen },
+  NewSession: { getComponent: () => NewSessionScreen },
+  Photo: { getComponent: () => PhotoScreen, options: { gestureEnabled: false } },
+  SessionResult: {
+    getComponent: () => SessionResultScreen,
+    getId: ({ params }) => params.sessionId,
+  },
+  // Swipe-back would capture a line drawn from the left edge.
+  Subtest: { getComponent: () => SubtestScreen, options: { gestureEnabled: false } },
+  Tabs: { getComponent: () => TabNavigator },
+};
