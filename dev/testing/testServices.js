@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { TextInput } from 'react-native';
+import { openConnection } from '../../db/connection';
+import { PHOTO_DIRECTORY } from '../../domain/storagePaths';
+import { seedField } from '../demo/seedField';
+import { addDatabaseFaults } from '../fakes/databaseFaults';
+import { createFakeFiles } from '../fakes/files';
+import { createInertServices } from '../fakes/inertServices';
+import { createFakeLocation } from '../fakes/location';
+import { createMemoryFileStore } from './memoryFileStore';
+import { createNodeSqlite } from './nodeSqlite';
+
+const PICTURE_PATH = 'cache/camera.jpg';
+const PICTURE_BYTES = new Uint8Array(readFileSync(path.join(__dirname, 'tiny-photo.jpg')));
+
+function TestDatePicker({ onChange }) {
+  return <TextInput aria-label="Calendar" onChangeText={onChange} />;
+}
+
+/**
+ * Returns fake services on real SQLite, with `database` open and `fields` (see `seedField`) stored.
+ * `fileStore` gives tests direct access to the fake files, and `databaseFault.mode` injects a fault.
+ */
+export async function createTestServices({ fields = [], ...overrides } = {}) {
+  const fileStore = createMemoryFileStore();
+  await fileStore.writeBytes(PICTURE_PATH, PICTURE_BYTES);
+  const picture = { uri: fileStore.getUri(PICTURE_PATH), width: 1500, height: 2000 };
+  const pickPicture = async () => ({ status: 'picked', uri: picture.uri });
+  const databaseFault = { mode: null };
+  const openDatabase = addDatabaseFaults(createNodeSqlite(), databaseFault);
+
+  const services = {
+    ...createInertServices(),
+    appVersion: '1.0.0',
+    database: await openConnection(openDatabase),
+    databaseFault,
+    DatePicker: TestDatePicker,
+    files: createFakeFiles(fileStore),
+    fileStore,
+    generateUuid: () => randomUUID(),
+    getDeviceLanguageCode: () => 'en',
+    images: { encodeJpeg: async (uri) => ({ ...picture, uri }) },
+    links: { openAppSettings: jest.fn(async () => {}) },
+    location: createFakeLocation(),
+    logError: (error) => console.error(error),
+    openDatabase,
+    photoPicker: {
+      takePhoto: pickPicture,
+      choosePhoto: pickPicture,
+      getPendingPhotoUri: async () => null,
+    },
+  };
+  for (const field of fields) await seedField(services, field, picture);
+  return { ...services, ...overrides };
+}
+
+export async function listPhotoFileNames({ fileStore }) {
+  const paths = await fileStore.listPaths();
+  return paths
+    .filter((filePath) => filePath.startsWith(PHOTO_DIRECTORY))
+    .map((filePath) => path.basename(filePath));
+}
