@@ -15,7 +15,12 @@ test('check 11: tabs, questions and measures switch to Swedish at once', async (
 
   await driver.tapRadio('Svenska');
 
-  await expect(page.getByRole('tab')).toContainText(['Skiften', 'Åtgärder', 'Inställningar']);
+  await expect(page.getByRole('tab')).toContainText([
+    'Skiften',
+    'Karta',
+    'Åtgärder',
+    'Inställningar',
+  ]);
   await driver.tapTab('Åtgärder');
   await expect(driver.findControl('heading', 'Markpackning')).toBeVisible();
   await driver.tapTab('Skiften');

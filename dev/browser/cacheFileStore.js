@@ -15,15 +15,17 @@ async function startFileServer() {
 export async function openCacheFileStore() {
   const [cache] = await Promise.all([caches.open('files'), startFileServer()]);
   const getUri = (path) => URI_PREFIX + path.split('/').map(encodeURIComponent).join('/');
+  const getPath = (uri) =>
+    uri.startsWith(URI_PREFIX) ? decodeURIComponent(uri.slice(URI_PREFIX.length)) : null;
   const readBody = async (response) => response && new Uint8Array(await response.arrayBuffer());
 
   return {
     getUri,
-    readUri: async (uri) => readBody(await fetch(uri)),
+    getPath,
+    readExternalUri: async (uri) => readBody(await fetch(uri)),
     readBytes: async (path) => readBody(await cache.match(getUri(path))),
     writeBytes: (path, bytes) => cache.put(getUri(path), new Response(bytes)),
     deletePath: (path) => cache.delete(getUri(path)),
-    listPaths: async () =>
-      (await cache.keys()).map(({ url }) => decodeURIComponent(url.slice(URI_PREFIX.length))),
+    listPaths: async () => (await cache.keys()).map(({ url }) => getPath(url)),
   };
 }

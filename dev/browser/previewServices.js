@@ -7,10 +7,12 @@ import { version } from '../../package.json';
 import { addDatabaseFaults } from '../fakes/databaseFaults';
 import { createFakeFiles } from '../fakes/files';
 import { createInertServices } from '../fakes/inertServices';
-import { createFakeLocation } from '../fakes/location';
 import pitWallAsset from '../fakes/synthetic-pit-wall.jpg';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { openCacheFileStore } from './cacheFileStore';
+import { createPreviewImportServices } from './importServices';
+import { createPreviewMapServices } from './mapServices';
+import { createPreviewSharingServices } from './sharingServices';
 import { showSystemDialog } from './showSystemDialog';
 
 /** What the fake camera photographs. */
@@ -36,6 +38,9 @@ export async function createPreviewServices(options) {
   window.databaseFault = { mode: options.database };
   return {
     ...createInertServices(),
+    ...createPreviewImportServices(),
+    ...createPreviewMapServices(options),
+    ...createPreviewSharingServices(options),
     appVersion: version,
     DatePicker: BrowserDatePicker,
     files: createFakeFiles(await openCacheFileStore()),
@@ -45,7 +50,6 @@ export async function createPreviewServices(options) {
     links: {
       openAppSettings: () => showSystemDialog({ title: 'The phone opens its Settings here' }),
     },
-    location: createFakeLocation({ mode: options.location }),
     logError: (error) => console.error(error),
     openDatabase: addDatabaseFaults(openDatabase, window.databaseFault),
     photoPicker: createPreviewPhotoPicker(options),

@@ -1,15 +1,14 @@
+import { Buffer } from 'buffer';
+
 const URI_PREFIX = 'file:///';
 
-/** A store for `createFakeFiles` in a Map. */
+/** A store for `createFakeFiles` in a Map. Files from outside the app are base64 data URIs. */
 export function createMemoryFileStore() {
   const bytesByPath = new Map();
   return {
     getUri: (path) => URI_PREFIX + path,
-    async readUri(uri) {
-      const bytes = bytesByPath.get(uri.slice(URI_PREFIX.length));
-      if (!bytes) throw new Error(`File does not exist: uri=${uri}`);
-      return bytes;
-    },
+    getPath: (uri) => (uri.startsWith(URI_PREFIX) ? uri.slice(URI_PREFIX.length) : null),
+    readExternalUri: async (uri) => Buffer.from(uri.split(',')[1], 'base64'),
     readBytes: async (path) => bytesByPath.get(path),
     writeBytes: async (path, bytes) => bytesByPath.set(path, bytes),
     deletePath: async (path) => bytesByPath.delete(path),

@@ -8,12 +8,13 @@ import { seedField } from '../demo/seedField';
 import { addDatabaseFaults } from '../fakes/databaseFaults';
 import { createFakeFiles } from '../fakes/files';
 import { createInertServices } from '../fakes/inertServices';
-import { createFakeLocation } from '../fakes/location';
+import { createTestImportServices } from './importServices';
+import { createTestMapServices } from './mapServices';
 import { createMemoryFileStore } from './memoryFileStore';
 import { createNodeSqlite } from './nodeSqlite';
+import { createTestSharingServices } from './sharingServices';
 
-const PICTURE_PATH = 'cache/camera.jpg';
-const PICTURE_BYTES = new Uint8Array(readFileSync(path.join(__dirname, 'tiny-photo.jpg')));
+const PICTURE_BASE64 = readFileSync(path.join(__dirname, 'tiny-photo.jpg'), 'base64');
 
 function TestDatePicker({ onChange }) {
   return <TextInput aria-label="Calendar" onChangeText={onChange} />;
@@ -25,14 +26,16 @@ function TestDatePicker({ onChange }) {
  */
 export async function createTestServices({ fields = [], ...overrides } = {}) {
   const fileStore = createMemoryFileStore();
-  await fileStore.writeBytes(PICTURE_PATH, PICTURE_BYTES);
-  const picture = { uri: fileStore.getUri(PICTURE_PATH), width: 1500, height: 2000 };
+  const picture = { uri: `data:image/jpeg;base64,${PICTURE_BASE64}`, width: 1500, height: 2000 };
   const pickPicture = async () => ({ status: 'picked', uri: picture.uri });
   const databaseFault = { mode: null };
   const openDatabase = addDatabaseFaults(createNodeSqlite(), databaseFault);
 
   const services = {
     ...createInertServices(),
+    ...createTestImportServices(fileStore),
+    ...createTestMapServices(),
+    ...createTestSharingServices(fileStore),
     appVersion: '1.0.0',
     database: await openConnection(openDatabase),
     databaseFault,
@@ -43,7 +46,6 @@ export async function createTestServices({ fields = [], ...overrides } = {}) {
     getDeviceLanguageCode: () => 'en',
     images: { encodeJpeg: async (uri) => ({ ...picture, uri }) },
     links: { openAppSettings: jest.fn(async () => {}) },
-    location: createFakeLocation(),
     logError: (error) => console.error(error),
     openDatabase,
     photoPicker: {

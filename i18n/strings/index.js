@@ -5,12 +5,15 @@ import { errors } from './errors';
 import { fields } from './fields';
 import { infiltration } from './infiltration';
 import { location } from './location';
+import { map } from './map';
 import { measures } from './measures';
+import { reports } from './reports';
 import { results } from './results';
 import { sessions } from './sessions';
 import { settings } from './settings';
 import { structure } from './structure';
 import { subtests } from './subtests';
+import { transfer } from './transfer';
 import { trends } from './trends';
 import { validation } from './validation';
 
@@ -23,12 +26,15 @@ export const STRINGS = {
   fields,
   infiltration,
   location,
+  map,
   measures,
+  reports,
   results,
   sessions,
   settings,
   structure,
   subtests,
+  transfer,
   trends,
   validation,
 };

@@ -39,6 +39,12 @@ export function FieldOverview({ field, sessions, actionItems }) {
           )}
           onPress={() => openScreen('ActionList')}
         />
+        <ShortcutCard
+          icon="export-variant"
+          title={t('reports.sharePdf')}
+          description={t('reports.toAdvisor')}
+          onPress={() => openScreen('SharePdf')}
+        />
       </View>
       {field.notes !== null && <Notice icon="note-text-outline" message={field.notes} />}
       <Trends sessions={sessions} actionItems={actionItems} />

@@ -28,7 +28,7 @@ export function FieldsScreen({ navigation }) {
   if (query.data.fields.length === 0) {
     return (
       <Screen title={title}>
-        <NoFields onAdd={addField} />
+        <NoFields onAdd={addField} onImport={() => navigation.navigate('Import', {})} />
       </Screen>
     );
   }
@@ -40,6 +40,11 @@ export function FieldsScreen({ navigation }) {
         icon={isSearching ? 'close' : 'magnify'}
         label={t(isSearching ? 'fields.closeSearch' : 'fields.search')}
         onPress={() => filters.setSearchText(isSearching ? null : '')}
+      />
+      <HeaderButton
+        icon="file-chart-outline"
+        label={t('reports.farmReport')}
+        onPress={() => navigation.navigate('FarmReport', { farmName: filters.farmName })}
       />
       <HeaderButton icon="plus" label={t('fields.add')} onPress={addField} />
     </>

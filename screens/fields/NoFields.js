@@ -4,7 +4,7 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { useTranslator } from '../../providers/translator';
 
-export function NoFields({ onAdd }) {
+export function NoFields({ onAdd, onImport }) {
   const { t } = useTranslator();
   return (
     <ScrollContent>
@@ -14,6 +14,12 @@ export function NoFields({ onAdd }) {
         message={t('fields.emptyMessage')}
       >
         <Button icon="plus" label={t('fields.add')} onPress={onAdd} />
+        <Button
+          variant="outlined"
+          icon="tray-arrow-down"
+          label={t('transfer.importFile')}
+          onPress={onImport}
+        />
       </EmptyState>
     </ScrollContent>
   );

@@ -31,6 +31,11 @@ export function ResultHeaderActions({ session, onDelete }) {
         label={t('compare.title')}
         onPress={() => openScreen('Compare')}
       />
+      <HeaderButton
+        icon="export-variant"
+        label={t('reports.sharePdf')}
+        onPress={() => openScreen('SharePdf')}
+      />
       <HeaderMenu title={formatDate(session.date)} options={options} />
     </>
   );

@@ -10,6 +10,7 @@ import { KeyFigures } from './KeyFigures';
 import { RemainingSubtests } from './RemainingSubtests';
 import { ResultHeaderActions } from './ResultHeaderActions';
 import { SessionFacts } from './SessionFacts';
+import { SessionLocation } from './SessionLocation';
 import { SessionRecommendations } from './SessionRecommendations';
 import { StructureResult } from './StructureResult';
 import { SubtestSection } from './SubtestSection';
@@ -56,6 +57,7 @@ export function SessionResult({ session, field, actionItems }) {
           </SubtestSection>
         )}
         <RemainingSubtests session={session} onOpen={openSubtest} onAdd={addSubtest} />
+        <SessionLocation session={session} field={field} />
         <SessionFacts session={session} />
       </ScrollContent>
     </Screen>

@@ -5,6 +5,7 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { useTranslator } from '../../providers/translator';
 import { AppearanceSettings } from './AppearanceSettings';
+import { DataSettings } from './DataSettings';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslator();
@@ -12,6 +13,7 @@ export function SettingsScreen({ navigation }) {
     <Screen title={t('common.tabs.Settings')}>
       <ScrollContent>
         <AppearanceSettings />
+        <DataSettings />
         <Section title={t('settings.app')}>
           <RowGroup>
             <LinkRow

@@ -1,0 +1,5 @@
+import { createFakeLocation } from '../fakes/location';
+
+export function createPreviewMapServices(options) {
+  return { location: createFakeLocation({ mode: options.location }) };
+}

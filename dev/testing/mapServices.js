@@ -1,0 +1,5 @@
+import { createFakeLocation } from '../fakes/location';
+
+export function createTestMapServices() {
+  return { location: createFakeLocation() };
+}

@@ -1,0 +1,3 @@
+export function createTestSharingServices() {
+  return { sharing: { shareFile: jest.fn(async () => {}) } };
+}

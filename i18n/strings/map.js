@@ -1,0 +1,1 @@
+export const map = { en: { title: 'Map' }, sv: { title: 'Karta' } };

@@ -1,0 +1,3 @@
+export function SessionLocation() {
+  return null;
+}
