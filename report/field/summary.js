@@ -1,0 +1,57 @@
+import { findMeasure } from '../../content/measures';
+import { listOpenMeasureKeys } from '../../domain/actionItems';
+import { describeFinding } from '../../domain/descriptions';
+import { recommendMeasures } from '../../domain/recommendations';
+import { renderCards, renderSection, renderTable } from '../html/blocks';
+import { listKeyFigureCells, listKeyFigureColumns, listLatestFigureCells } from '../keyFigures';
+
+export function renderLatestResults({ sessions, newerSessionCount }, translator) {
+  const { t } = translator;
+  const cells = listLatestFigureCells(sessions, translator);
+  const columns = listKeyFigureColumns(translator);
+  return renderSection({
+    heading: t('reports.latestResults'),
+    html: renderCards(columns.map(({ label }, index) => ({ label, ...cells[index] }))),
+    notes: [newerSessionCount > 0 && t('reports.newerSessions', { count: newerSessionCount })],
+  });
+}
+
+export function renderRecommendations({ field, sessions: [session], actionItems }, translator) {
+  const { t, localizeText, formatDate } = translator;
+  const recommendations = recommendMeasures({ session, soilType: field.soilType });
+  if (recommendations.length === 0) return null;
+
+  const plannedKeys = listOpenMeasureKeys(actionItems);
+  const plannedBadge = { tone: 'neutral', icon: 'open', label: t('reports.planned') };
+  const rows = recommendations.map(({ measureKey, finding }) => {
+    const { title, summary } = findMeasure(measureKey);
+    const badge = plannedKeys.includes(measureKey) && plannedBadge;
+    return [
+      { title: localizeText(title), badge, description: localizeText(summary) },
+      { text: describeFinding(finding, translator) },
+    ];
+  });
+  const columns = [{ label: t('reports.measure') }, { label: t('reports.finding') }];
+
+  return renderSection({
+    heading: t(
+      recommendations[0].isMaintenance ? 'actions.maintenance' : 'actions.recommendations',
+    ),
+    suffix: t('reports.fromTest', { date: formatDate(session.date) }),
+    html: renderTable(columns, rows),
+  });
+}
+
+/** One row for each session, to read the development over the years. */
+export function renderSessionOverview(sessions, translator) {
+  const { t, formatDate } = translator;
+  const rows = sessions.map((session) => [
+    { title: formatDate(session.date), description: session.siteName },
+    ...listKeyFigureCells(session, translator),
+  ]);
+  return renderSection({
+    heading: t('reports.sessionOverview'),
+    suffix: sessions.length,
+    html: renderTable([{ label: t('sessions.date') }, ...listKeyFigureColumns(translator)], rows),
+  });
+}

@@ -1,0 +1,40 @@
+// Results as the cells of html/blocks.js. Each has a number, a word and a shape besides its colour.
+import { classifyInfiltrationRate, RATE_CLASS_TONES } from '../domain/infiltration';
+import { getLayerScoreTone, MAX_LAYER_SCORE } from '../domain/layerScore';
+
+export const EMPTY_CELL = { text: '–' };
+
+export function buildBadge(tone, label) {
+  return { tone, icon: tone, label };
+}
+
+export function buildVerdictCell({ totalScore, maxScore, verdict, unknownCount }, { t }) {
+  return {
+    value: `${totalScore}/${maxScore}`,
+    badge: buildBadge(verdict, t(`results.verdicts.${verdict}`)),
+    remark: unknownCount > 0 && t('results.unknownCount', { count: unknownCount }),
+  };
+}
+
+export function buildLayerScoreCell(score, { t }) {
+  return {
+    value: `${score}/${MAX_LAYER_SCORE}`,
+    badge: buildBadge(getLayerScoreTone(score), t(`results.layerScores.${Math.round(score)}`)),
+  };
+}
+
+export function buildTopsoilCell({ topsoilScore }, translator) {
+  const value = translator.formatFixed(topsoilScore, 1);
+  return { ...buildLayerScoreCell(topsoilScore, translator), value };
+}
+
+export function buildRateBadge(rateClass, { t }) {
+  return buildBadge(RATE_CLASS_TONES[rateClass], t(`results.rateClasses.${rateClass}`));
+}
+
+export function buildRateCell({ rateMmPerH }, translator) {
+  return {
+    value: translator.formatRate(rateMmPerH),
+    badge: buildRateBadge(classifyInfiltrationRate(rateMmPerH), translator),
+  };
+}
