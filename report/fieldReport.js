@@ -37,11 +37,11 @@ export function renderFieldReport(content, context) {
     hasSessions && renderChanges(content, translator),
     hasSessions && renderRecommendations(content, translator),
     renderNotes(field.notes, field.name, translator),
-    sessions.length >= MIN_OVERVIEW_SESSION_COUNT && renderSessionOverview(sessions, translator),
     ...sessions.flatMap((session) => [
       renderSession({ field, session, photosById }, translator),
       renderNotes(session.notes, translator.formatDate(session.date), translator),
     ]),
+    sessions.length >= MIN_OVERVIEW_SESSION_COUNT && renderSessionOverview(content, translator),
     actionItems.length > 0 && renderActionList(content, translator),
     hasSessions && renderScaleKey(translator),
   ];

@@ -25,8 +25,8 @@ const CELL_BUILDERS = {
 
 export function listKeyFigureColumns({ t }) {
   return [
-    { label: t('results.problemSigns'), widthPx: 182 },
-    { label: t('results.worstLayer'), widthPx: 146 },
+    { label: t('results.problemSigns'), widthPx: 190 },
+    { label: t('results.worstLayer'), widthPx: 152 },
     { label: t('results.slowestRate'), widthPx: 134 },
   ];
 }

@@ -1,11 +1,18 @@
 // Results as the cells of html/blocks.js. Each has a number, a word and a shape besides its colour.
+import { describeAnswer } from '../domain/descriptions';
 import { classifyInfiltrationRate, RATE_CLASS_TONES } from '../domain/infiltration';
 import { getLayerScoreTone, MAX_LAYER_SCORE } from '../domain/layerScore';
+import { getAnswerTone } from '../domain/verdict';
 
 export const EMPTY_CELL = { text: '–' };
 
 export function buildBadge(tone, label) {
   return { tone, icon: tone, label };
+}
+
+export function buildAnswerBadge(question, answer, translator) {
+  const badge = buildBadge(getAnswerTone(answer), describeAnswer(question, answer, translator));
+  return answer.isUnknown ? { ...badge, icon: 'unknown' } : badge;
 }
 
 export function buildVerdictCell({ totalScore, maxScore, verdict, unknownCount }, { t }) {

@@ -11,12 +11,14 @@ const FORMULA_START = /^\s*[=+\-@]/;
 
 /** Field names such as 3-1, 1:4 and 007, which Excel would turn into a date, a time or 7. */
 const NUMBER_LIKE_TEXT = /^(0\d+|\d+([-/:.,e]\d+)+)$/i;
+const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
 
 /** papaparse's `escapeFormulae` cannot tell a text from a negative number with a decimal comma. */
 function formatCell(value, { formatNumber }) {
   if (typeof value === 'number') return formatNumber(value, MAX_FRACTION_DIGIT_COUNT);
   const text = value ?? '';
-  return FORMULA_START.test(text) || NUMBER_LIKE_TEXT.test(text) ? `'${text}` : text;
+  const isNumberLike = NUMBER_LIKE_TEXT.test(text) && !ISO_DATE.test(text);
+  return FORMULA_START.test(text) || isNumberLike ? `'${text}` : text;
 }
 
 function formatLines(rows, translator) {

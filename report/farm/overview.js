@@ -32,13 +32,14 @@ export function renderVerdictCounts(histories, translator) {
     const members = historiesByTone.get(tone) ?? [];
     const count = members.filter((member) => findLatestGeneralResult(member)?.unknownCount).length;
     const label = t(tone === 'neutral' ? 'results.noVerdict' : `results.verdicts.${tone}`);
+    const lines = [
+      describeTotalArea(members, translator),
+      count > 0 && t('reports.fieldsWithUnknowns', { count }),
+    ];
     return {
       value: String(members.length),
       badge: buildBadge(tone, label),
-      description: joinDetails(
-        describeTotalArea(members, translator),
-        count > 0 && t('reports.fieldsWithUnknowns', { count }),
-      ),
+      description: lines.filter(Boolean).join('\n'),
     };
   });
   return renderSection({ heading: t('reports.fieldsByVerdict'), html: renderCards(cards) });

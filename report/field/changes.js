@@ -90,11 +90,11 @@ export function renderChanges({ sessions, actionItems }, translator) {
 
   const columns = [
     {},
-    { label: formatDate(earlier.date), widthPx: 182 },
-    { label: formatDate(later.date), widthPx: 182 },
+    { label: formatDate(earlier.date), widthPx: 190 },
+    { label: formatDate(later.date), widthPx: 190 },
     { label: t('reports.change'), widthPx: 72 },
   ];
   const rows = changes.map((change) => buildChangeRow(change, translator));
   const notes = listNotes(comparison, translator);
-  return renderSection({ heading, html: renderTable(columns, rows), notes });
+  return renderSection({ heading, html: renderTable(columns, rows), notes, isBreakable: true });
 }

@@ -1,17 +1,17 @@
 import Mustache from 'mustache';
-import { describeLayerAnswers } from '../../domain/descriptions';
+import { LAYER_QUESTIONS } from '../../content/layerQuestions';
 import { fitPhotoSize } from '../../domain/photos';
 import { layOutProfile } from '../../domain/profileLayout';
 import { lightColors as colors } from '../../theme/colors';
 import { renderSection, renderTable } from '../html/blocks';
-import { buildLayerScoreCell, buildTopsoilCell } from '../resultCells';
+import { buildAnswerBadge, buildLayerScoreCell, buildTopsoilCell } from '../resultCells';
 
 const PHOTO_BOUNDS_PX = { width: 345, height: 460 };
 const TABLE_GAP_PX = 18;
 const LABEL_SPACING_PX = 22;
 const LABEL_CHARACTER_WIDTH_PX = 6.6;
 const LABEL_PADDING_PX = 14;
-const LAYER_COLUMNS = [{}, { widthPx: 126 }];
+const LAYER_COLUMNS = [{}, { widthPx: 148 }];
 
 const TEMPLATE = `<figure>
 {{#base64}}<img alt="" width="{{width}}" height="{{height}}" src="data:image/jpeg;base64,{{{.}}}">{{/base64}}
@@ -55,13 +55,16 @@ function addScoreColors(layer) {
   };
 }
 
+function listLayerAnswers({ answers }, translator) {
+  return LAYER_QUESTIONS.map((question) =>
+    buildAnswerBadge(question, { value: answers[question.key] }, translator),
+  );
+}
+
 function renderLayerTable(structure, translator) {
   const { t, formatLayerRange } = translator;
   const layerRows = structure.layers.map((layer) => [
-    {
-      title: formatLayerRange(layer),
-      description: describeLayerAnswers(layer.answers, translator),
-    },
+    { title: formatLayerRange(layer), answers: listLayerAnswers(layer, translator) },
     buildLayerScoreCell(layer.score, translator),
   ]);
   const topsoilRow = [
@@ -89,5 +92,5 @@ export function renderProfile({ structure, base64 }, translator) {
     tableOffset: size.width + TABLE_GAP_PX,
     tableHtml: renderLayerTable(structure, translator),
   });
-  return renderSection({ heading: t('subtests.names.structure'), html });
+  return renderSection({ heading: t('subtests.names.structure'), html, isBreakable: true });
 }

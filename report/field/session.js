@@ -1,12 +1,11 @@
 import Mustache from 'mustache';
 import { GENERAL_QUESTIONS } from '../../content/generalQuestions';
-import { describeAnswer, listSessionFacts } from '../../domain/descriptions';
+import { listSessionFacts } from '../../domain/descriptions';
 import { averageLevelsByDepth } from '../../domain/infiltration';
 import { hasLocation } from '../../domain/sites';
-import { getAnswerTone } from '../../domain/verdict';
 import { formatDuration, joinDetails } from '../../i18n/formatters';
 import { renderChapter, renderColumns, renderSection, renderTable } from '../html/blocks';
-import { buildRateCell, buildVerdictCell, EMPTY_CELL } from '../resultCells';
+import { buildAnswerBadge, buildRateCell, buildVerdictCell, EMPTY_CELL } from '../resultCells';
 import { renderProfile } from './profile';
 
 const COORDINATE_DIGIT_COUNT = 5;
@@ -34,13 +33,10 @@ function renderFacts(session, translator) {
 
 function renderAnswers(general, translator) {
   const { t, localizeText } = translator;
-  const rows = GENERAL_QUESTIONS.map((question) => {
-    const answer = general.answers[question.key];
-    const tone = getAnswerTone(answer);
-    const icon = answer.isUnknown ? 'unknown' : tone;
-    const label = describeAnswer(question, answer, translator);
-    return [{ text: localizeText(question.label) }, { badge: { tone, icon, label } }];
-  });
+  const rows = GENERAL_QUESTIONS.map((question) => [
+    { text: localizeText(question.label) },
+    { badge: buildAnswerBadge(question, general.answers[question.key], translator) },
+  ]);
   const halves = [rows.slice(0, rows.length / 2), rows.slice(rows.length / 2)];
 
   return renderSection({
@@ -62,7 +58,7 @@ function renderReadings({ levels }, translator) {
     { label: t('infiltration.inputs.volumeMl'), widthPx: 100 },
     { label: t('infiltration.inputs.seconds') },
     { label: t('infiltration.inputs.remainingWaterMm') },
-    { label: t('reports.rate'), widthPx: 126 },
+    { label: t('reports.rate'), widthPx: 132 },
   ];
   const rows = levels.map((level) => [
     { title: formatLevelDepth(level.depthCm) },

@@ -2,7 +2,7 @@ import { findMeasure } from '../../content/measures';
 import { listOpenMeasureKeys } from '../../domain/actionItems';
 import { describeFinding } from '../../domain/descriptions';
 import { recommendMeasures } from '../../domain/recommendations';
-import { renderCards, renderSection, renderTable } from '../html/blocks';
+import { renderCards, renderChapter, renderSection, renderTable } from '../html/blocks';
 import { listKeyFigureCells, listKeyFigureColumns, listLatestFigureCells } from '../keyFigures';
 
 export function renderLatestResults({ sessions, newerSessionCount }, translator) {
@@ -16,22 +16,25 @@ export function renderLatestResults({ sessions, newerSessionCount }, translator)
   });
 }
 
-export function renderRecommendations({ field, sessions: [session], actionItems }, translator) {
+export function renderRecommendations({ field, sessions, actionItems }, translator) {
+  const [session] = sessions;
   const { t, localizeText, formatDate } = translator;
   const recommendations = recommendMeasures({ session, soilType: field.soilType });
   if (recommendations.length === 0) return null;
 
   const plannedKeys = listOpenMeasureKeys(actionItems);
   const plannedBadge = { tone: 'neutral', icon: 'open', label: t('reports.planned') };
+  // Without a table of changes, the first page has room for each measure's full text.
+  const textKey = sessions.length === 1 ? 'body' : 'summary';
   const rows = recommendations.map(({ measureKey, finding }) => {
-    const { title, summary } = findMeasure(measureKey);
+    const measure = findMeasure(measureKey);
     const badge = plannedKeys.includes(measureKey) && plannedBadge;
     return [
-      { title: localizeText(title), badge, description: localizeText(summary) },
+      { title: localizeText(measure.title), badge, description: localizeText(measure[textKey]) },
       { text: describeFinding(finding, translator) },
     ];
   });
-  const columns = [{ label: t('reports.measure') }, { label: t('reports.finding') }];
+  const columns = [{ label: t('reports.measure') }, { label: t('reports.finding'), widthPx: 254 }];
 
   return renderSection({
     heading: t(
@@ -43,15 +46,16 @@ export function renderRecommendations({ field, sessions: [session], actionItems 
 }
 
 /** One row for each session, to read the development over the years. */
-export function renderSessionOverview(sessions, translator) {
+export function renderSessionOverview({ field, sessions }, translator) {
   const { t, formatDate } = translator;
   const rows = sessions.map((session) => [
     { title: formatDate(session.date), description: session.siteName },
     ...listKeyFigureCells(session, translator),
   ]);
-  return renderSection({
+  const columns = [{ label: t('sessions.date') }, ...listKeyFigureColumns(translator)];
+  return renderChapter({
     heading: t('reports.sessionOverview'),
-    suffix: sessions.length,
-    html: renderTable([{ label: t('sessions.date') }, ...listKeyFigureColumns(translator)], rows),
+    remark: field.name,
+    blocks: [renderTable(columns, rows)],
   });
 }

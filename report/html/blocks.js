@@ -3,7 +3,7 @@ import Mustache from 'mustache';
 import { ICON_PATHS } from './graphics';
 
 const PARTIALS = {
-  icon: '<svg class="icon" viewBox="0 0 24 24" aria-hidden="true"><path d="{{.}}"/></svg>',
+  icon: '<svg class="icon" viewBox="0 0 24 24" aria-hidden="true"><path d="{{iconPath}}"/></svg>',
 };
 
 const CELL_TEMPLATE = [
@@ -12,9 +12,10 @@ const CELL_TEMPLATE = [
   '{{text}}',
   '{{#detail}}<span class="detail">{{.}}</span> {{/detail}}',
   '{{#value}}<span class="value">{{.}}</span> {{/value}}',
-  '{{#badge}}<span class="badge {{tone}}">{{#path}}{{> icon}}{{/path}}{{label}}</span> {{/badge}}',
+  '{{#badge}}<span class="badge {{tone}}">{{> icon}}{{label}}</span> {{/badge}}',
   '{{#remark}}<span class="remark">{{.}}</span>{{/remark}}',
   '{{#description}}<div class="description">{{.}}</div>{{/description}}',
+  '{{#answers}}<div class="answer {{tone}}">{{> icon}}<span>{{label}}</span></div>{{/answers}}',
 ].join('');
 
 const COLUMN_ATTRIBUTES =
@@ -48,15 +49,20 @@ const CHAPTER_TEMPLATE = `<article class="unbroken">
 {{#blocks}}{{{.}}}{{/blocks}}
 </article>`;
 
+function addIconPath(item) {
+  return { ...item, iconPath: ICON_PATHS[item.icon] };
+}
+
 /**
  * A cell has any of `icon`, `title`, `text`, `detail` (a reading), `value` (a calculated figure),
- * `badge` (`{ tone, icon, label }`), `remark` and `description`, which are shown in that order.
+ * `badge`, `remark`, `description` and `answers`, which are shown in that order. The badge and each
+ * answer are `{ tone, icon, label }`.
  */
-function renderCell({ icon, badge, ...texts }) {
+function renderCell({ badge, answers, ...cell }) {
   const view = {
-    ...texts,
-    iconPath: ICON_PATHS[icon],
-    badge: badge && { ...badge, path: ICON_PATHS[badge.icon] },
+    ...addIconPath(cell),
+    badge: badge && addIconPath(badge),
+    answers: answers?.map(addIconPath),
   };
   return Mustache.render(CELL_TEMPLATE, view, PARTIALS);
 }

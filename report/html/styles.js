@@ -26,7 +26,8 @@ export const STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; font-weight: normal; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
 body {
-  width: ${CONTENT_WIDTH_PX}px; margin: 0 auto; overflow-wrap: break-word;
+  width: ${CONTENT_WIDTH_PX}px; margin: 0 auto;
+  overflow-wrap: break-word; text-rendering: geometricPrecision; word-spacing: 0.5px;
   font: 12px/17px ${TEXT_FONT}; color: ${colors.onSurface}; background: ${colors.surface};
 }
 /* Both typefaces would otherwise join typed characters, such as -> and <3, into symbols. */
@@ -56,16 +57,19 @@ h2 {
 }
 h2 .remark { flex: 1; min-width: 0; margin-left: 16px; text-align: right; white-space: normal; }
 
-.value { font: 12px/17px ${VALUE_FONT}; color: ${colors.secondary}; }
+.value { display: inline-block; min-width: 38px; font: 12px/17px ${VALUE_FONT}; color: ${colors.secondary}; }
 .detail { font: 11px/17px ${DETAIL_FONT}; }
 .description, .remark, .note { font: 11px/15px ${TEXT_FONT}; color: ${colors.onSurfaceVariant}; }
 .remark { white-space: nowrap; }
+strong + .remark, strong + .badge { margin-left: 4px; }
 .note { margin-top: 5px; }
 .description, .paragraph { white-space: pre-line; }
 .icon { width: 12px; height: 12px; margin-right: 3px; vertical-align: -2px; fill: currentColor; fill-rule: evenodd; }
 td > .icon { width: 15px; height: 15px; vertical-align: -3px; }
 .badge { display: inline-block; padding: 1px 7px 1px 5px; border-radius: 9px; font: 11px/16px ${BOLD_FONT}; }
 ${TONE_RULES.join('\n')}
+.answer { background: none; font: 11px/17px ${TEXT_FONT}; }
+.answer span { margin-left: 2px; color: ${colors.onSurface}; }
 
 /* WebKit splits a table row across pages despite page-break-inside, but not a flex container. */
 table { width: 100%; table-layout: fixed; border-spacing: 0; }
