@@ -1,11 +1,22 @@
 import { getDistance } from 'geolib';
+import { findMinimum, groupItems } from './collections';
 import { getNameKey } from './names';
 
 /** Two positions this close count as one site: a phone's GPS is rarely better between years. */
-export const SITE_RADIUS_M = 30;
+const SITE_RADIUS_M = 30;
+/** Slightly more than `SITE_RADIUS_M`, in degrees of latitude. */
+const SITE_RADIUS_DEGREES = 0.0003;
 
 export function hasLocation(session) {
   return session.lat !== null;
+}
+
+function isWithinSiteRadius(first, second) {
+  // The first test spares a large map thousands of distance calculations.
+  return (
+    Math.abs(first.lat - second.lat) < SITE_RADIUS_DEGREES &&
+    getDistance(first, second) <= SITE_RADIUS_M
+  );
 }
 
 /** Compares the sessions' site names if both have one, and otherwise their positions. */
@@ -13,7 +24,7 @@ export function isSameSite(first, second) {
   if (first.siteName && second.siteName) {
     return getNameKey(first.siteName) === getNameKey(second.siteName);
   }
-  if (hasLocation(first) && hasLocation(second)) return getDistance(first, second) <= SITE_RADIUS_M;
+  if (hasLocation(first) && hasLocation(second)) return isWithinSiteRadius(first, second);
   return !first.siteName && !second.siteName;
 }
 
@@ -45,4 +56,46 @@ export function groupSessionsBySite(sessions) {
       return { id: siteSessions.at(-1).id, name: members[0].siteName, sessions: siteSessions };
     })
     .sort((first, second) => compareByAge(first.sessions[0], second.sessions[0]));
+}
+
+function mergeFieldGroups(sessionGroups) {
+  const sites = [];
+  for (const group of sessionGroups) {
+    const site = sites.find(
+      (other) => isWithinSiteRadius(other, group) && isSameSite(other, group),
+    );
+    if (site) {
+      site.sessionIds = site.sessionIds.concat(group.sessionIds);
+      site.siteName ??= group.siteName;
+      site.verdict ??= group.verdict;
+    } else {
+      sites.push({ ...group });
+    }
+  }
+  return sites;
+}
+
+/**
+ * Merges `sessionGroups` (newest first) into the sites of the map. Each has the id and position of
+ * its newest session and its latest verdict. A name that is used at two positions gives two sites,
+ * so that every session can be found where it was dug.
+ */
+export function mergeIntoSites(sessionGroups) {
+  return [...groupItems(sessionGroups, (group) => group.fieldId).values()].flatMap(
+    mergeFieldGroups,
+  );
+}
+
+/** Returns `{ site, distanceM }` for the one of `sites` nearest to `position`, or undefined. */
+export function findNearestSite(sites, position) {
+  const candidates = sites.map((site) => ({ site, distanceM: getDistance(site, position) }));
+  return findMinimum(candidates, (candidate) => candidate.distanceM);
+}
+
+/** Returns the name of the nearest named site of `sessions` that `location` is at, or null. */
+export function suggestSiteName(sessions, location) {
+  if (!hasLocation(location)) return null;
+  const namedSessions = sessions.filter((session) => session.siteName && hasLocation(session));
+  const nearest = findNearestSite(namedSessions, location);
+  return nearest && nearest.distanceM <= SITE_RADIUS_M ? nearest.site.siteName : null;
 }

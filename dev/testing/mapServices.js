@@ -1,5 +1,12 @@
 import { createFakeLocation } from '../fakes/location';
+import { createFakeMaps } from '../fakes/maps';
+import { createFakeNetwork } from '../fakes/network';
 
-export function createTestMapServices() {
-  return { location: createFakeLocation() };
+/** `gps` holds the options of `createFakeLocation`. */
+export function createTestMapServices({ gps, tileMode, isOffline } = {}) {
+  return {
+    location: createFakeLocation(gps),
+    maps: createFakeMaps({ tileMode, openMapsApp: jest.fn(async () => {}) }),
+    network: createFakeNetwork({ isOffline }),
+  };
 }

@@ -1,7 +1,32 @@
+import { StyleSheet } from 'react-native';
+import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
+import { MeasuredView } from '../../components/ui/MeasuredView';
 import { useTranslator } from '../../providers/translator';
+import { NoPins } from './NoPins';
+import { SiteMap } from './SiteMap';
+import { useSitesQuery } from './useSiteQueries';
 
 export function MapScreen() {
   const { t } = useTranslator();
-  return <Screen title={t('map.title')} />;
+  const query = useSitesQuery();
+  const sites = query.data;
+
+  if (!sites) return <QueryFallback query={query} title={t('map.title')} />;
+  return (
+    <Screen title={t('map.title')}>
+      {sites.length === 0 ? (
+        <NoPins />
+      ) : (
+        <MeasuredView style={styles.map}>
+          {/* The key fits the map to the pins again when a site is added or removed. */}
+          {(size) => <SiteMap key={sites.length} sites={sites} size={size} />}
+        </MeasuredView>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});

@@ -1,20 +1,20 @@
-import { IconTile } from '../../components/ui/IconTile';
-import { ListRow } from '../../components/ui/ListRow';
 import { useTranslator } from '../../providers/translator';
+import { LocationRow } from './LocationRow';
 import { SessionForm } from './SessionForm';
+import { SiteNameOffer } from './SiteNameOffer';
 import { useNewSession } from './useNewSession';
 
-export function NewSessionForm({ field, sessions }) {
+export function NewSessionForm({ field, sessions, template }) {
   const { t } = useTranslator();
-  const { form, fix, handleStart } = useNewSession(field);
+  const { form, locationChoice, handleStart } = useNewSession({ field, template });
   const locationRow = (
-    <ListRow
-      leading={<IconTile icon="crosshairs-gps" />}
-      title={t('location.title')}
-      description={t(`location.statuses.${fix.status}`, {
-        accuracy: Math.round(fix.position?.accuracyM),
-      })}
-    />
+    <LocationRow choice={locationChoice} template={template}>
+      <SiteNameOffer
+        control={form.control}
+        sessions={sessions}
+        location={locationChoice.location}
+      />
+    </LocationRow>
   );
   return (
     <SessionForm

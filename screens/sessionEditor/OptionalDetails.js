@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { FormChips } from '../../components/forms/FormChips';
 import { FormTextInput } from '../../components/forms/FormTextInput';
 import { Card } from '../../components/ui/Card';
@@ -7,12 +8,14 @@ import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
 import { listDistinctNames } from '../../domain/names';
 import { SOIL_MOISTURES } from '../../domain/schemas/records';
+import { joinDetails } from '../../i18n/formatters';
 import { useTranslator } from '../../providers/translator';
 
 /** The inputs that a test does not need, behind one row until they are asked for. */
 export function OptionalDetails({ control, sessions, isInitiallyOpen }) {
   const { t } = useTranslator();
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  const [siteName, crop] = useWatch({ control, name: ['siteName', 'crop'] });
 
   if (!isOpen) {
     return (
@@ -20,6 +23,7 @@ export function OptionalDetails({ control, sessions, isInitiallyOpen }) {
         <ListRow
           leading={<IconTile icon="note-text-outline" />}
           title={t('sessions.details')}
+          description={joinDetails(siteName, crop)}
           trailing={<Icon name="chevron-down" />}
         />
       </Card>

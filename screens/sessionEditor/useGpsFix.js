@@ -1,36 +1,27 @@
 import { useEffect, useState } from 'react';
+import { requestGpsFix } from '../../hooks/requestGpsFix';
 import { useServices } from '../../providers/services';
 
-const GPS_TIMEOUT_MS = 20_000;
-
-/** Resolves to `{ status: 'found', position }`, or to a `status` that says why there is none. */
-async function requestFix({ location, logError }) {
-  let timeoutId;
-  try {
-    const access = await location.requestAccess();
-    if (access !== 'granted') return { status: access };
-    const timeout = new Promise((resolve) => {
-      timeoutId = setTimeout(() => resolve(null), GPS_TIMEOUT_MS);
-    });
-    const position = await Promise.race([location.getCurrentPosition(), timeout]);
-    return position ? { status: 'found', position } : { status: 'timeout' };
-  } catch (error) {
-    logError(error);
-    return { status: 'failed' };
-  } finally {
-    clearTimeout(timeoutId);
-  }
-}
-
-/** Requests the position once. `fixPromise` still resolves after the screen has closed. */
-export function useGpsFix() {
+/** `fix` is null until one is requested. `fixPromise` still resolves after the screen has closed. */
+export function useGpsFix(isRequestedAtStart) {
   const services = useServices();
-  const [fixPromise] = useState(() => requestFix(services));
-  const [fix, setFix] = useState({ status: 'searching' });
+  const [fixPromise, setFixPromise] = useState(() =>
+    isRequestedAtStart ? requestGpsFix(services) : null,
+  );
+  const [settledFix, setSettledFix] = useState(null);
 
   useEffect(() => {
-    fixPromise.then(setFix);
+    let isLatestRequest = true;
+    fixPromise?.then((fix) => isLatestRequest && setSettledFix(fix));
+    return () => {
+      isLatestRequest = false;
+    };
   }, [fixPromise]);
 
-  return { fix, fixPromise };
+  function requestFix() {
+    setSettledFix(null);
+    setFixPromise(requestGpsFix(services));
+  }
+
+  return { fix: fixPromise && (settledFix ?? { status: 'searching' }), fixPromise, requestFix };
 }

@@ -1,72 +1,69 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { saveDraft } from '../../db/drafts';
 import { getField } from '../../db/fields';
-import { listSessions, saveSession, updateSession } from '../../db/sessions';
-import { getCurrentTimestamp, getLocalDate } from '../../domain/dates';
+import { getSessionDetails } from '../../db/sessionDetails';
+import { listSessions, saveSession } from '../../db/sessions';
+import { getCurrentTimestamp } from '../../domain/dates';
+import { createRepeatedLevelForms, createSessionForm } from '../../domain/newSession';
 import { createSessionFormSchema } from '../../domain/schemas/forms';
-import { SUBTESTS } from '../../domain/subtests';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useScreenQuery } from '../../hooks/useScreenQuery';
 import { useWrite } from '../../hooks/useWrite';
 import { useServices } from '../../providers/services';
-import { useGpsFix } from './useGpsFix';
+import { useTranslator } from '../../providers/translator';
+import { useLocationChoice } from './useLocationChoice';
 
-async function readEditorData(sql, fieldId) {
+async function readEditorData(sql, { fieldId, templateSessionId }) {
   const field = await getField(sql, fieldId);
-  return field && { field, sessions: await listSessions(sql, fieldId) };
+  if (!field) return null;
+  return {
+    field,
+    sessions: await listSessions(sql, fieldId),
+    template: templateSessionId ? await getSessionDetails(sql, templateSessionId) : null,
+  };
 }
 
-export function useNewSessionQuery(fieldId) {
-  return useScreenQuery(readEditorData, fieldId, { isSnapshot: true });
+export function useNewSessionQuery({ fieldId, templateSessionId }) {
+  return useScreenQuery(readEditorData, { fieldId, templateSessionId }, { isSnapshot: true });
 }
 
-function convertToLocation({ position }) {
-  if (!position) return { lat: null, lng: null, locationAccuracyM: null, locationSource: 'none' };
-  const { lat, lng, accuracyM } = position;
-  return { lat, lng, locationAccuracyM: accuracyM, locationSource: 'gps' };
-}
-
-export function useNewSession(field) {
+export function useNewSession({ field, template }) {
   const navigation = useNavigation();
   const { generateUuid } = useServices();
+  const { decimalSeparator } = useTranslator();
   const runWrite = useWrite();
-  const { fix, fixPromise } = useGpsFix();
+  const locationChoice = useLocationChoice(template);
   const [id] = useState(generateUuid);
-  const { form, releaseGuard } = useEditorForm(createSessionFormSchema(), {
-    date: getLocalDate(),
-    selectedSubtests: SUBTESTS,
-    siteName: '',
-    crop: field.crop ?? '',
-    soilMoisture: null,
-    notes: '',
-  });
+  const { form, releaseGuard } = useEditorForm(
+    createSessionFormSchema(),
+    createSessionForm(field, template),
+  );
 
-  /** The test starts without waiting for the GPS; a position that arrives later is added. */
-  async function saveLatePosition() {
-    const lateFix = await fixPromise;
-    if (lateFix.position)
-      await runWrite((sql) => updateSession(sql, id, convertToLocation(lateFix)));
+  async function writeSession(sql, values) {
+    const createdAt = getCurrentTimestamp();
+    const record = { id, fieldId: field.id, createdAt, updatedAt: createdAt };
+    await saveSession(sql, { ...record, ...values, ...locationChoice.location });
+
+    if (template?.infiltration && values.selectedSubtests.includes('infiltration')) {
+      const levels = createRepeatedLevelForms(template.infiltration.levels, {
+        generateUuid,
+        decimalSeparator,
+      });
+      await saveDraft(sql, { sessionId: id, subtest: 'infiltration', formValues: { levels } });
+    }
   }
 
-  const handleStart = form.handleSubmit((values) => {
-    const createdAt = getCurrentTimestamp();
-    const session = {
-      ...values,
-      ...convertToLocation(fix),
-      id,
-      fieldId: field.id,
-      createdAt,
-      updatedAt: createdAt,
-    };
-    return runWrite(
-      (sql) => saveSession(sql, session),
-      async () => {
+  const handleStart = form.handleSubmit((values) =>
+    runWrite(
+      (sql) => writeSession(sql, values),
+      () => {
         releaseGuard();
         navigation.replace('Subtest', { sessionId: id, subtest: values.selectedSubtests[0] });
-        if (fix.status === 'searching') await saveLatePosition();
+        return locationChoice.saveLateFix(id);
       },
-    );
-  });
+    ),
+  );
 
-  return { form, fix, handleStart };
+  return { form, locationChoice, handleStart };
 }
