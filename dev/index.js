@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { openConnection } from '../db/connection';
 import { createPreviewServices, PIT_WALL_PICTURE } from './browser/previewServices';
@@ -27,4 +28,6 @@ async function startPreview() {
   registerRootComponent(() => <App services={services} />);
 }
 
+// Detaches inactive tabs, as a phone does by default.
+enableScreens();
 startPreview();

@@ -17,7 +17,9 @@ import { createTestSharingServices } from './sharingServices';
 const PICTURE_BASE64 = readFileSync(path.join(__dirname, 'tiny-photo.jpg'), 'base64');
 
 function TestDatePicker({ onChange }) {
-  return <TextInput aria-label="Calendar" onChangeText={onChange} />;
+  return (
+    <TextInput aria-label="Calendar" onEndEditing={(event) => onChange(event.nativeEvent.text)} />
+  );
 }
 
 /**
