@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { AppText } from '../components/ui/AppText';
@@ -38,7 +39,12 @@ export function FloatingTabBar({ state, navigation, insets }) {
   }
 
   return (
-    <View style={[styles.layer, { bottom: insets.bottom + spacing.md }]}>
+    <View style={[styles.layer, { paddingBottom: insets.bottom + spacing.md }]}>
+      <LinearGradient
+        colors={[colors.transparentBackground, colors.background]}
+        locations={[0, 0.7]}
+        style={styles.fade}
+      />
       <View role="tablist" style={[styles.bar, { backgroundColor: colors.header }]}>
         {state.routes.map(renderTab)}
       </View>
@@ -47,7 +53,15 @@ export function FloatingTabBar({ state, navigation, insets }) {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'box-none' },
+  layer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   bar: {
     ...contentColumn,
     minHeight: sizes.tabBar,

@@ -27,18 +27,19 @@ const sharedColors = {
   onLayerScore5: '#FFFFFF',
   shadow: '#000000',
   scrim: '#000000',
-  backdrop: 'rgba(21, 13, 8, 0.6)',
   transparent: 'transparent',
 };
 
 export const lightColors = {
   ...sharedColors,
+  backdrop: 'rgba(21, 13, 8, 0.6)',
   header: '#4A2B1A',
   primary: '#4A2B1A',
   onPrimary: '#FFFFFF',
   secondary: '#0E4C7A',
   secondaryContainer: '#E1EEF8',
   background: '#FAF7F2',
+  transparentBackground: '#FAF7F200',
   surface: '#FFFFFF',
   surfaceVariant: '#F2ECE3',
   outline: '#94877B',
@@ -56,12 +57,14 @@ export const lightColors = {
 
 export const darkColors = {
   ...sharedColors,
+  backdrop: 'rgba(0, 0, 0, 0.72)',
   header: '#3A2315',
   primary: '#E7BE8F',
   onPrimary: '#2E190E',
   secondary: '#8EC5F0',
   secondaryContainer: '#14293A',
   background: '#15110E',
+  transparentBackground: '#15110E00',
   surface: '#211B17',
   surfaceVariant: '#2B241F',
   outline: '#7D7166',

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
 
 /** Lays buttons out side by side, and wraps those whose labels do not fit. */
-export function ButtonRow({ children }) {
+export function ButtonRow({ style, children }) {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       {Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
     </View>
   );

@@ -6,7 +6,14 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** A pill with a label; a control if it has `onPress`. */
-export function Chip({ label, icon, iconColor = 'primary', isSelected = false, ...props }) {
+export function Chip({
+  label,
+  icon,
+  iconColor = 'primary',
+  isSelected = false,
+  isStretched = false,
+  ...props
+}) {
   const { colors } = useTheme();
   const Container = props.onPress ? Touchable : View;
   const colorStyle = isSelected
@@ -14,7 +21,15 @@ export function Chip({ label, icon, iconColor = 'primary', isSelected = false, .
     : { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
 
   return (
-    <Container style={[styles.chip, props.onPress && styles.control, colorStyle]} {...props}>
+    <Container
+      style={[
+        styles.chip,
+        props.onPress && styles.control,
+        isStretched && styles.stretched,
+        colorStyle,
+      ]}
+      {...props}
+    >
       {icon && (
         <Icon name={icon} color={isSelected ? 'onPrimary' : iconColor} size={sizes.iconMedium} />
       )}
@@ -37,5 +52,6 @@ const styles = StyleSheet.create({
     borderWidth: sizes.border,
   },
   control: { minHeight: sizes.touchTarget },
+  stretched: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -16,6 +16,7 @@ export function ChoiceChips({ label, options, value, onChange, isOptional = fals
             role="radio"
             aria-checked={isSelected}
             isSelected={isSelected}
+            isStretched={!isScrollable}
             onPress={() => onChange(isSelected && isOptional ? null : optionValue)}
             {...chipProps}
           />

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal, useTheme } from 'react-native-paper';
 import { useTranslator } from '../../providers/translator';
-import { contentColumn, radii, spacing } from '../../theme/metrics';
+import { contentColumn, radii, sizes, spacing } from '../../theme/metrics';
 import { useAnnouncement } from './useAnnouncement';
 
 const MAX_HEIGHT_RATIO = 0.8;
@@ -26,7 +26,10 @@ export function ModalPanel({ isVisible, position, title, onDismiss, children }) 
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles[position]}
-        contentContainerStyle={[styles.panel, { backgroundColor: colors.surface }]}
+        contentContainerStyle={[
+          styles.panel,
+          { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+        ]}
       >
         <View role="dialog" aria-label={title} style={{ maxHeight: height * MAX_HEIGHT_RATIO }}>
           {children}
@@ -39,5 +42,10 @@ export function ModalPanel({ isVisible, position, title, onDismiss, children }) 
 const styles = StyleSheet.create({
   center: { justifyContent: 'center', padding: spacing.xl },
   bottom: { justifyContent: 'flex-end', padding: spacing.sm },
-  panel: { ...contentColumn, maxWidth: MAX_WIDTH, borderRadius: radii.hero },
+  panel: {
+    ...contentColumn,
+    maxWidth: MAX_WIDTH,
+    borderRadius: radii.hero,
+    borderWidth: sizes.border,
+  },
 });

@@ -41,7 +41,7 @@ export const results = {
     },
     notTested: 'Inte testat',
     noVerdict: 'Inget omdöme',
-    unknownCount: { one: '%{count} vet inte', other: '%{count} vet inte' },
+    unknownCount: { one: '%{count} ”vet inte”', other: '%{count} ”vet inte”' },
     unknownNote: '”Vet inte” räknas som 0, så skiftet kan vara sämre än summan visar.',
     dontKnow: 'Vet inte',
     layerScores: { 1: 'Mycket god', 2: 'God', 3: 'Måttlig', 4: 'Dålig', 5: 'Mycket dålig' },

@@ -1,6 +1,7 @@
 import { Notice } from '../../components/ui/Notice';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { GENERAL_QUESTIONS } from '../../content/generalQuestions';
+import { joinTransition } from '../../i18n/formatters';
 import { useTranslator } from '../../providers/translator';
 import { ChangeRow } from './ChangeRow';
 
@@ -33,7 +34,7 @@ export function GeneralComparison({
       <RowGroup>
         <ChangeRow
           title={t('results.problemSigns')}
-          description={`${describeVerdict(earlier)} → ${describeVerdict(later)}`}
+          description={joinTransition([earlier, later].map(describeVerdict))}
           earlier={earlier.totalScore}
           later={later.totalScore}
           change={change}

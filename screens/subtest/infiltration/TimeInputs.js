@@ -31,7 +31,7 @@ export function TimeInputs({ form, errorCodes, pouredDepthMm, onChange }) {
   }
 
   return (
-    <View style={styles.container}>
+    <View>
       <NumberRow
         label={t('infiltration.minutes')}
         unit="min"
@@ -62,7 +62,7 @@ export function TimeInputs({ form, errorCodes, pouredDepthMm, onChange }) {
           {...bindInput('remainingWaterMm')}
         />
       )}
-      <ButtonRow>
+      <ButtonRow style={styles.buttons}>
         {form.stoppedTimerStartedAt !== null && (
           <Button
             variant="outlined"
@@ -77,5 +77,5 @@ export function TimeInputs({ form, errorCodes, pouredDepthMm, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingBottom: spacing.lg },
+  buttons: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
 });
