@@ -62,7 +62,7 @@ export const reports = {
     farmReport: 'Gårdsrapport',
     resultsTable: 'Resultattabell',
     share: 'Dela',
-    sendByMail: 'Skicka med e-post',
+    sendByMail: 'Mejla',
     contents:
       'En sammanfattning med förändringar och förslag, sedan varje test med foto och koordinater.',
     includeActions: 'Ta med åtgärdslistan',

@@ -2,14 +2,9 @@
 
 /** The same drawing as assets/illustrations/logo.svg. */
 export const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32">
-  <clipPath id="a">
-    <path d="M6 12h20v8q0 9-10 12Q6 29 6 20z"/>
-  </clipPath>
-  <g clip-path="url(#a)">
-    <path fill="#b57f4a" d="M0 0h32v32H0z"/>
-    <path fill="#ddb27a" d="M0 0h32v24q-10 2-16 0T0 25Z"/>
-    <path fill="#fbefd9" d="M0 0h32v18q-10-2-16 0T0 17Z"/>
-  </g>
+  <path fill="#b57f4a" d="M6 16h20v4q0 9-10 12Q6 29 6 20z"/>
+  <path fill="#ddb27a" d="M6 15h20v5q0 2.7-.9 4.86Q20 25.3 16 24q-4.2-1.3-9.4 0Q6 22.2 6 20z"/>
+  <path fill="#fbefd9" d="M6 12h20v5.15Q20 16.7 16 18q-4.1 1.37-10 .42z"/>
   <path stroke="#7fb54b" stroke-linecap="round" stroke-width=".96" d="M16 12.4V6"/>
   <path fill="#7fb54b" d="M16 7.6c-.8-4-4-5.2-6.8-4.8C9.6 6 12.4 8 16 7.6"/>
   <path fill="#a3cf62" d="M16 6.4c.8-4.8 4.4-6.4 7.6-6-.4 4-3.6 6.4-7.6 6"/>

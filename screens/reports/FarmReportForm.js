@@ -24,6 +24,9 @@ export function FarmReportForm({ allFields, initialFarmName }) {
   return (
     <ScrollContent footer={<DeliveryButtons onPress={job.startJob} />}>
       <Scene source={ReportScene} />
+      <Section title={t('reports.format')}>
+        <FormatChoices value={choices.format} onChange={choices.setFormat} />
+      </Section>
       <Section title={t('fields.heading')} suffix={choices.fieldCount}>
         <ChoiceChips
           label={t('fields.farm')}
@@ -31,9 +34,6 @@ export function FarmReportForm({ allFields, initialFarmName }) {
           value={choices.farmName}
           onChange={choices.setFarmName}
         />
-      </Section>
-      <Section title={t('reports.format')}>
-        <FormatChoices value={choices.format} onChange={choices.setFormat} />
       </Section>
     </ScrollContent>
   );

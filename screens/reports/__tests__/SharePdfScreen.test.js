@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, renderApp, waitUntilSettled } from '../../../dev/testing/renderApp';
 import { extractText } from '../../../dev/testing/reportFixtures';
 
 const buildSession = (year) => ({ date: `${year}-10-09`, general: '1100211100' });
@@ -8,6 +8,11 @@ const TESTED_FIELD = {
   field: { name: 'Åkanten' },
   sessions: [2023, 2024, 2025, 2026].map(buildSession),
   actions: [{ customText: 'Spola utloppet', doneDate: '2026-08-12' }],
+};
+
+const FIELD_WITH_31_SESSIONS = {
+  ...TESTED_FIELD,
+  sessions: Array.from({ length: 31 }, (_, index) => buildSession(1996 + index)),
 };
 
 async function openSharePdf(description = TESTED_FIELD, overrides = {}) {
@@ -64,7 +69,7 @@ test('translates the subject', async () => {
   await user.pressButton(/Åkanten/);
   await user.pressButton(/Dela PDF/);
 
-  await user.pressButton('Skicka med e-post');
+  await user.pressButton('Mejla');
 
   expect(services.mail.openDraft.mock.lastCall[0].subject).toBe('Markrapport – Åkanten');
 });
@@ -126,12 +131,21 @@ test('has nothing to report for a field without results or actions', async () =>
 });
 
 test('preselects the newest 30 sessions and shows the limit', async () => {
-  const sessions = Array.from({ length: 31 }, (_, index) => buildSession(1996 + index));
-
-  await openSharePdf({ ...TESTED_FIELD, sessions });
+  await openSharePdf(FIELD_WITH_31_SESSIONS);
 
   expect(screen.getByText('30 of 31 chosen. A report holds up to 30 tests.')).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: /9 Oct 2026/ })).toBeChecked();
+});
+
+test('disables the 31st session', async () => {
+  await openSharePdf(FIELD_WITH_31_SESSIONS);
+
+  fireEvent.scroll(screen.getByText(/30 of 31 chosen/), {
+    nativeEvent: { contentOffset: { x: 0, y: 1800 } },
+  });
+  await waitUntilSettled();
+
+  expect(screen.getByRole('checkbox', { name: /9 Oct 1996/ })).toBeDisabled();
 });
 
 test('opens the mail draft on Try again after printing failed', async () => {
