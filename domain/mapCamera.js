@@ -59,7 +59,7 @@ export function fitWalkCamera({ site, userPosition, frame, zoom }) {
   const isUserNear = userPosition && getDistance(userPosition, site) <= MAX_WALK_DISTANCE_M;
   return isUserNear
     ? fitCamera([site, userPosition], frame, MAX_WALK_ZOOM)
-    : centerCamera(site, zoom);
+    : fitCamera([site], frame, zoom);
 }
 
 /** Returns the longest round `distanceM` whose `width` in points is at most `maxWidth`. */

@@ -1,5 +1,5 @@
 import { getDistance } from 'geolib';
-import { findMinimum, groupItems } from './collections';
+import { findMinimum } from './collections';
 import { getNameKey } from './names';
 
 /** Two positions this close count as one site: a phone's GPS is rarely better between years. */
@@ -58,32 +58,26 @@ export function groupSessionsBySite(sessions) {
     .sort((first, second) => compareByAge(first.sessions[0], second.sessions[0]));
 }
 
-function mergeFieldGroups(sessionGroups) {
+/**
+ * Merges one field's `sessionGroups` (newest first) into the sites of the map. Each has the id and
+ * position of its newest session, its latest verdict and its `groupIds`. A name that is used at two
+ * positions gives two sites, so that every session can be found where it was dug.
+ */
+export function mergeIntoSites(sessionGroups) {
   const sites = [];
   for (const group of sessionGroups) {
     const site = sites.find(
       (other) => isWithinSiteRadius(other, group) && isSameSite(other, group),
     );
     if (site) {
-      site.sessionIds = site.sessionIds.concat(group.sessionIds);
+      site.groupIds.push(group.id);
       site.siteName ??= group.siteName;
       site.verdict ??= group.verdict;
     } else {
-      sites.push({ ...group });
+      sites.push({ ...group, groupIds: [group.id] });
     }
   }
   return sites;
-}
-
-/**
- * Merges `sessionGroups` (newest first) into the sites of the map. Each has the id and position of
- * its newest session and its latest verdict. A name that is used at two positions gives two sites,
- * so that every session can be found where it was dug.
- */
-export function mergeIntoSites(sessionGroups) {
-  return [...groupItems(sessionGroups, (group) => group.fieldId).values()].flatMap(
-    mergeFieldGroups,
-  );
 }
 
 /** Returns `{ site, distanceM }` for the one of `sites` nearest to `position`, or undefined. */

@@ -10,7 +10,7 @@ export function FixRecoveryChips({ status, onRetry }) {
   const { t } = useTranslator();
   return (
     <>
-      <Chip icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />
+      <Chip label={t('common.tryAgain')} onPress={onRetry} />
       {PERMISSION_STATUSES.includes(status) && (
         <Chip
           label={t('common.openSettings')}

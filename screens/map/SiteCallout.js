@@ -43,9 +43,7 @@ export function SiteCallout({ site, liveFix, maxHeight, onLayout, onClose }) {
             label={t('map.openResult')}
             onPress={openNewestSession}
           />
-          {site.sessionIds.length > 1 && (
-            <SiteHistory site={site} sessions={query.data} onOpen={openSession} />
-          )}
+          {query.data?.length > 1 && <SiteHistory sessions={query.data} onOpen={openSession} />}
         </ButtonRow>
       </ScrollView>
     </Card>

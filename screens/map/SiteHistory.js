@@ -4,11 +4,11 @@ import { useSheet } from '../../components/ui/useSheet';
 import { useTranslator } from '../../providers/translator';
 import { SessionRow } from './SessionRow';
 
-/** A button that lists the `sessions` at `site`, newest first. */
-export function SiteHistory({ site, sessions, onOpen }) {
+/** A button that lists a site's `sessions`, newest first. */
+export function SiteHistory({ sessions, onOpen }) {
   const { t, formatDate } = useTranslator();
   const { openSheet, sheetProps } = useSheet();
-  const title = t('map.sessionCount', { sessionCount: site.sessionIds.length });
+  const title = t('map.sessionCount', { sessionCount: sessions.length });
 
   function renderSession({ item: session }) {
     return (

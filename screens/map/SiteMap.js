@@ -13,7 +13,7 @@ import { useSiteMap } from './useSiteMap';
 /** Leaves room for the legend on two lines. */
 const LEGEND_HEIGHT = sizes.button;
 /** The callout scrolls instead of covering more of the map, whose buttons need this height. */
-const MIN_FRAME_HEIGHT = 200;
+const MIN_FRAME_HEIGHT = 188;
 
 export function SiteMap({ sites, size }) {
   const { t } = useTranslator();

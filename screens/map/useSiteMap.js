@@ -11,13 +11,11 @@ import { useLiveFix } from './useLiveFix';
  */
 export function useSiteMap({ sites, size, legendInset, calloutInset }) {
   const [overviewCamera, setOverviewCamera] = useState(null);
-  // A site is selected by one of its sessions: its own id changes with each new test.
   const [selection, setSelection] = useState(null);
   const [siteChoices, setSiteChoices] = useState([]);
   const { openSheet, sheetProps } = useSheet();
 
-  const selectedSite =
-    selection && sites.find((site) => site.sessionIds.includes(selection.sessionId));
+  const selectedSite = selection && sites.find((site) => site.id === selection.siteId);
   const liveFix = useLiveFix(Boolean(selectedSite));
   const userPosition = liveFix.position;
   const bottomInset = selectedSite ? calloutInset : legendInset;
@@ -28,8 +26,7 @@ export function useSiteMap({ sites, size, legendInset, calloutInset }) {
     : (overviewCamera ?? fitCamera(sites, frame));
   const pins = usePins({ sites, selectedSite, camera, frame });
 
-  const selectSite = (site) =>
-    setSelection({ sessionId: site.id, zoom: camera.zoom, camera: null });
+  const selectSite = (site) => setSelection({ siteId: site.id, zoom: camera.zoom, camera: null });
   const closeCallout = () => setSelection(null);
 
   function showOverview(newCamera) {
