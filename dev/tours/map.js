@@ -60,4 +60,13 @@ export const MAP_TOURS = [
       await recordState('callout');
     },
   },
+  {
+    name: 'map-loading',
+    async visitStates({ t, tapTab, findText, setDatabaseFault, recordState }) {
+      await findText(t('fields.emptyTitle')).waitFor();
+      await setDatabaseFault('stalled');
+      await tapTab(t('common.tabs.Map'));
+      await recordState('loading');
+    },
+  },
 ];
