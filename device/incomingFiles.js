@@ -1,1 +1,32 @@
-export const incomingFiles = {};
+import { Linking, Platform } from 'react-native';
+
+const FILE_URL = /^(file|content):\/\//;
+const INBOX_FILE_URL = /Inbox\/[^/]+$/;
+
+// `getInitialURL` returns the same URL for as long as the app runs.
+let isInitialUrlConsumed = false;
+
+/** iOS copies the file to the app's Inbox. Any other file is not the app's to delete. */
+function convertToSource(url) {
+  if (!url || !FILE_URL.test(url)) return null;
+  return { uri: url, isAppCopy: Platform.OS === 'ios' && INBOX_FILE_URL.test(url) };
+}
+
+/** The files that other apps open with this one, each as `{ uri, isAppCopy }`. */
+export const incomingFiles = {
+  /** Resolves, once, to the file that started the app; else to null. */
+  async takeInitialFile() {
+    if (isInitialUrlConsumed) return null;
+    isInitialUrlConsumed = true;
+    return convertToSource(await Linking.getInitialURL());
+  },
+
+  /** Calls `onFile` for each file opened while the app runs. Returns a function that stops it. */
+  addListener(onFile) {
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      const source = convertToSource(url);
+      if (source) onFile(source);
+    });
+    return () => subscription.remove();
+  },
+};

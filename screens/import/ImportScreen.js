@@ -1,7 +1,14 @@
 import { Screen } from '../../components/layout/Screen';
 import { useTranslator } from '../../providers/translator';
+import { ImportFlow } from './ImportFlow';
 
-export function ImportScreen() {
+/** Without a `source` parameter the picker opens. A new `requestId` starts the flow again. */
+export function ImportScreen({ route }) {
   const { t } = useTranslator();
-  return <Screen title={t('transfer.importFile')} />;
+  const { source, requestId } = route.params;
+  return (
+    <Screen title={t('transfer.importFile')}>
+      <ImportFlow key={requestId} initialSource={source} />
+    </Screen>
+  );
 }
