@@ -41,7 +41,7 @@ export function PreviewSummary({ preview, exportedAt }) {
               leading={<IconTile icon={STATUS_ICONS[status]} />}
               title={t(`transfer.statuses.${status}`)}
               description={formatRecordCounts(counts, translator)}
-              value={
+              trailing={
                 <AppText variant="value" color="secondary">
                   {sumCounts(counts)}
                 </AppText>

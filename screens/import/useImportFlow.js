@@ -47,11 +47,17 @@ export function useImportFlow(initialSource) {
     await queryClient.invalidateQueries();
   }
 
-  const startFlow = useEffectEvent(() =>
-    openFile({ knownSource: initialSource, onCancel: navigation.goBack }),
+  const startFlow = useEffectEvent((onCancel) =>
+    openFile({ knownSource: initialSource, onCancel }),
   );
+  const closeScreen = useEffectEvent(() => navigation.goBack());
   useEffect(() => {
-    startFlow();
+    // On Android a file from another app closes the picker, and that file's flow must stay open.
+    let isMounted = true;
+    startFlow(() => isMounted && closeScreen());
+    return () => {
+      isMounted = false;
+    };
   }, []);
 
   useEffect(() => {

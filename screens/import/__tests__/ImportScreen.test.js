@@ -144,3 +144,18 @@ test('replaces an open preview with a file from another app', async () => {
   expect(screen.getByText('Mossen')).toBeOnTheScreen();
   expect(await services.fileStore.listPaths()).toHaveLength(1);
 });
+
+test('keeps a file from another app open when it closes the picker', async () => {
+  const { user, services } = await renderApp();
+  let closePicker;
+  services.documentPicker.pickFile.mockReturnValue(
+    new Promise((resolve) => (closePicker = resolve)),
+  );
+  await user.pressButton('Import a file');
+
+  await act(async () => services.incomingFiles.emitFile(createSource(SAMPLE_TEXT)));
+  await act(async () => closePicker(null));
+  await waitUntilSettled();
+
+  expect(screen.getByText('Norrgärdet')).toBeOnTheScreen();
+});
