@@ -1,7 +1,6 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { listDrafts } from '../../../db/drafts';
 import { OAK, OAK_SESSION, openNewSession, openOakResult } from '../../../dev/testing/mapScenarios';
-import { waitUntilSettled } from '../../../dev/testing/renderApp';
 
 test("starts all subtests with today's date and the GPS position in one tap", async () => {
   const { user, readNewestSession } = await openNewSession();
@@ -30,8 +29,7 @@ test('refuses a future date', async () => {
   const { user } = await openNewSession();
 
   await user.pressButton(/Date/);
-  await fireEventAsync.changeText(screen.getByLabelText('Calendar'), '2027-05-16');
-  await waitUntilSettled();
+  await user.fillInput('Calendar', '2027-05-16');
 
   expect(screen.getByRole('alert')).toHaveTextContent('The date cannot be in the future');
   expect(screen.getByRole('button', { name: 'Start test' })).toBeDisabled();
