@@ -34,8 +34,9 @@ export const photoPicker = {
   /** Returns, once, the photo that was picked while Android had destroyed the app; else null. */
   async getPendingPhotoUri() {
     const result = await getPendingResultAsync();
-    if (result?.code)
+    if (result?.code) {
       throw new Error(`Pending photo failed, code=${result.code}: ${result.message}`);
+    }
     return result?.assets?.[0].uri ?? null;
   },
 };

@@ -1,6 +1,9 @@
 import { GENERAL_QUESTIONS } from '../content/generalQuestions';
 import { calculateSum } from './math';
 
+/** The colour group of each judgement. */
+export const JUDGEMENT_TONES = { better: 'good', worse: 'problem', same: 'neutral' };
+
 /** A change is `{ direction: 'up' | 'down' | 'none', judgement: 'better' | 'worse' | 'same' }`. */
 function calculateChange(earlierValue, laterValue, betterDirection) {
   if (earlierValue === laterValue) return { direction: 'none', judgement: 'same' };

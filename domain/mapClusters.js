@@ -19,8 +19,9 @@ function groupNearbyPoints(points, spacing) {
     );
     if (group) group.sites.push(site);
     else groups.push({ x, y, sites: [site] });
-    if (groups.length > MAX_CLUSTER_COUNT)
+    if (groups.length > MAX_CLUSTER_COUNT) {
       return groupNearbyPoints(points, spacing * SPACING_GROWTH);
+    }
   }
   return groups;
 }

@@ -1,10 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { isStorageLow } from '../domain/storageSpace';
 import { useFeedback } from '../providers/feedback';
 import { useServices } from '../providers/services';
 import { useTranslator } from '../providers/translator';
-
-// Android counts its reserved space as available, so a full disk does not report zero.
-const LOW_STORAGE_BYTES = 200_000_000;
 
 /**
  * Returns `runWrite(writeData, onSuccess?)`, which runs `writeData(sql)` in a transaction, passes
@@ -18,7 +16,7 @@ export function useWrite() {
   const queryClient = useQueryClient();
 
   function askToRetry() {
-    const isStorageFull = files.getAvailableBytes() < LOW_STORAGE_BYTES;
+    const isStorageFull = isStorageLow(files.getAvailableBytes());
     return askConfirmation({
       title: t('errors.saveTitle'),
       message: t(isStorageFull ? 'errors.storageFullMessage' : 'errors.saveMessage'),

@@ -32,16 +32,32 @@ export function createFormatters(language, t) {
     String(Number(value.toFixed(maxDigitCount))).replace('.', decimalSeparator);
 
   const formatDepth = (depthCm) => `${formatNumber(depthCm)} cm`;
+  const formatArea = (areaHa) => `${formatNumber(areaHa)} ha`;
 
   return {
     decimalSeparator,
     formatFixed,
     formatNumber,
     formatDepth,
-    formatArea: (areaHa) => `${formatNumber(areaHa)} ha`,
+    formatArea,
     formatDate: (date) => dayjs(date).locale(language).format('D MMM YYYY'),
     formatMonth: (date) => dayjs(date).locale(language).format('MMM YYYY'),
     formatLevelDepth: (depthCm) => (depthCm === 0 ? t('results.surface') : formatDepth(depthCm)),
+
+    formatFieldDetails: ({ areaHa, crop, soilType }) =>
+      joinDetails(
+        areaHa && formatArea(areaHa),
+        crop,
+        soilType && t(`fields.soilTypes.${soilType}`),
+      ),
+
+    formatActionCounts(actionItems) {
+      const doneCount = actionItems.filter((item) => item.done).length;
+      return joinDetails(
+        t('actions.openCount', { count: actionItems.length - doneCount }),
+        t('actions.doneCount', { count: doneCount }),
+      );
+    },
 
     /** Formats an infiltration rate without its unit. */
     formatRate(rateMmPerH) {

@@ -3,7 +3,6 @@ import { renderActionList } from './field/actionList';
 import { renderChanges } from './field/changes';
 import { renderSession } from './field/session';
 import { renderLatestResults, renderRecommendations, renderSessionOverview } from './field/summary';
-import { describeField } from './fieldDetails';
 import { renderSection } from './html/blocks';
 import { renderDocument } from './html/document';
 import { renderScaleKey } from './scaleKey';
@@ -46,6 +45,6 @@ export function renderFieldReport(content, context) {
     hasSessions && renderScaleKey(translator),
   ];
   const kind = translator.t('reports.soilReport');
-  const details = joinDetails(describeField(field, translator), field.farmName);
+  const details = joinDetails(translator.formatFieldDetails(field), field.farmName);
   return renderDocument({ kind, name: field.name, details, blocks }, context);
 }

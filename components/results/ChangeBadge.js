@@ -1,8 +1,8 @@
+import { JUDGEMENT_TONES } from '../../domain/change';
 import { useTranslator } from '../../providers/translator';
 import { Badge } from '../ui/Badge';
 
 const DIRECTION_ICONS = { up: 'arrow-up', down: 'arrow-down', none: 'equal' };
-const JUDGEMENT_TONES = { better: 'good', worse: 'problem', same: 'neutral' };
 
 /** A `change` from domain/change.js: the arrow follows the number, and the word judges it. */
 export function ChangeBadge({ change: { direction, judgement }, label }) {

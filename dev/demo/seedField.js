@@ -31,10 +31,11 @@ async function buildResults(services, { general, depthsCm = [], layers, levels }
       layers: layers.map((text) => ({ answers: parseLayerAnswers(text) })),
     };
   }
-  if (levels)
+  if (levels) {
     results.infiltration = {
       levels: levels.map((level) => ({ id: generateUuid(), ...buildReadings(level) })),
     };
+  }
   return results;
 }
 
@@ -82,10 +83,12 @@ export async function seedField(services, { field, sessions = [], actions = [] }
 
   await database.write(async (sql) => {
     await saveField(sql, record);
-    for (const action of actions)
+    for (const action of actions) {
       await saveActionItem(sql, buildActionItem({ id: generateUuid(), fieldId }, action));
+    }
   });
-  for (const description of sessions)
+  for (const description of sessions) {
     await seedSession(services, { fieldId, description, picture });
+  }
   return fieldId;
 }

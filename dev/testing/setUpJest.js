@@ -20,8 +20,9 @@ const consoleMessages = [];
 console.error = (...parts) => consoleMessages.push(parts);
 console.warn = (...parts) => {
   // @react-navigation/stack reads this deprecated API only under the mocked React Native version.
-  if (!String(parts[0]).startsWith('InteractionManager has been deprecated'))
+  if (!String(parts[0]).startsWith('InteractionManager has been deprecated')) {
     console.error(...parts);
+  }
 };
 
 afterEach(() => {

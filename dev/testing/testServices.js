@@ -46,7 +46,7 @@ export async function createTestServices({ fields = [], ...overrides } = {}) {
     fileStore,
     generateUuid: () => randomUUID(),
     getDeviceLanguageCode: () => 'en',
-    images: { encodeJpeg: async (uri) => ({ ...picture, uri }) },
+    images: { encodeJpeg: async () => picture },
     links: { openAppSettings: jest.fn(async () => {}) },
     logError: (error) => console.error(error),
     openDatabase,

@@ -4,8 +4,9 @@ import { createTranslator, resolveLanguage } from '../translator';
 
 /** Replaces each text in `node` with its sorted placeholders, and an empty text with null. */
 function describeShape(node) {
-  if (typeof node === 'string')
+  if (typeof node === 'string') {
     return node.trim() === '' ? null : [...new Set(node.match(/%\{\w+\}/g))].sort();
+  }
   return Object.fromEntries(
     Object.entries(node).map(([key, child]) => [key, describeShape(child)]),
   );

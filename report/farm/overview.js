@@ -2,7 +2,6 @@ import { groupItems } from '../../domain/collections';
 import { calculateSum } from '../../domain/math';
 import { hasAnyResult } from '../../domain/subtests';
 import { joinDetails } from '../../i18n/formatters';
-import { describeField } from '../fieldDetails';
 import { renderCards, renderSection, renderTable } from '../html/blocks';
 import { listKeyFigureColumns, listLatestFigureCells } from '../keyFigures';
 import { buildBadge } from '../resultCells';
@@ -51,7 +50,7 @@ export function renderFieldTable({ histories, farmName }, translator) {
   const rows = histories.map(({ field, sessions }) => {
     const farm = farmName === null && field.farmName;
     return [
-      { title: field.name, description: joinDetails(describeField(field, translator), farm) },
+      { title: field.name, description: joinDetails(translator.formatFieldDetails(field), farm) },
       ...(sessions.some(hasAnyResult)
         ? listLatestFigureCells(sessions, translator)
         : untestedCells),

@@ -1,4 +1,5 @@
 import { GENERAL_QUESTIONS } from '../../content/generalQuestions';
+import { JUDGEMENT_TONES } from '../../domain/change';
 import { compareSessions, findPrecedingSession } from '../../domain/comparison';
 import { describeDifference, describeKnownAnswers } from '../../domain/comparisonDescriptions';
 import { describeActionItem } from '../../domain/descriptions';
@@ -11,8 +12,6 @@ import {
   buildVerdictCell,
   EMPTY_CELL,
 } from '../resultCells';
-
-const JUDGEMENT_TONES = { better: 'good', worse: 'problem', same: 'neutral' };
 
 /** Lists `{ labelCell, earlier, later, change, buildCell }` for each value that Compare shows. */
 function listChanges({ earlier, later, comparison }, translator) {

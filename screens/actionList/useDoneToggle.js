@@ -29,11 +29,12 @@ export function useDoneToggle(item) {
     await saveItem({ ...item, done, doneAt: done ? getCurrentTimestamp() : null }, () => {
       isSaved = true;
       // Unticking erases the date on which the measure was done.
-      if (!done)
+      if (!done) {
         showSnackbar({
           message: t('actions.reopened'),
           action: { label: t('common.undo'), onPress: () => saveItem(item) },
         });
+      }
     });
     // A saved item moves to the other section, where it is a new row.
     if (!isSaved) setPendingDone(null);

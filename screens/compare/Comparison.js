@@ -33,7 +33,7 @@ export function Comparison({ earlier, later, actionItems }) {
     <>
       <ConditionNotices differences={differences} />
       {general && (
-        <GeneralComparison earlier={earlier.general} later={later.general} {...general} />
+        <GeneralComparison earlier={earlier.general} later={later.general} comparison={general} />
       )}
       {structure && (
         <LayerComparison earlier={earlier.structure} later={later.structure} {...structure} />

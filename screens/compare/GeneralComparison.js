@@ -1,20 +1,14 @@
 import { Notice } from '../../components/ui/Notice';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { GENERAL_QUESTIONS } from '../../content/generalQuestions';
+import { describeKnownAnswers } from '../../domain/comparisonDescriptions';
 import { joinTransition } from '../../i18n/formatters';
 import { useTranslator } from '../../providers/translator';
 import { ChangeRow } from './ChangeRow';
 
-export function GeneralComparison({
-  earlier,
-  later,
-  knownCount,
-  earlierTotal,
-  laterTotal,
-  change,
-}) {
-  const { t } = useTranslator();
-  const questionCount = GENERAL_QUESTIONS.length;
+export function GeneralComparison({ earlier, later, comparison }) {
+  const translator = useTranslator();
+  const { t } = translator;
 
   function describeVerdict({ verdict, unknownCount }) {
     const word = t(`results.verdicts.${verdict}`);
@@ -22,12 +16,6 @@ export function GeneralComparison({
       ? `${word} (${t('results.unknownCount', { count: unknownCount })})`
       : word;
   }
-  const unknownsNote = t(knownCount > 0 ? 'compare.knownOnly' : 'compare.noneKnown', {
-    known: knownCount,
-    total: questionCount,
-    earlier: earlierTotal,
-    later: laterTotal,
-  });
 
   return (
     <>
@@ -37,10 +25,12 @@ export function GeneralComparison({
           description={joinTransition([earlier, later].map(describeVerdict))}
           earlier={earlier.totalScore}
           later={later.totalScore}
-          change={change}
+          change={comparison.change}
         />
       </RowGroup>
-      {knownCount < questionCount && <Notice icon="help-circle-outline" message={unknownsNote} />}
+      {comparison.knownCount < GENERAL_QUESTIONS.length && (
+        <Notice icon="help-circle-outline" message={describeKnownAnswers(comparison, translator)} />
+      )}
     </>
   );
 }

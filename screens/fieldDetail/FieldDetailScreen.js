@@ -11,17 +11,12 @@ import { FieldOverview } from './FieldOverview';
 import { SessionCard } from './SessionCard';
 
 export function FieldDetailScreen({ navigation, route }) {
-  const { t, formatArea } = useTranslator();
+  const { t, formatFieldDetails } = useTranslator();
   const query = useFieldHistory(route.params.fieldId);
   if (!query.data) return <QueryFallback query={query} />;
 
   const { field, sessions } = query.data;
-  const subtitle = joinDetails(
-    field.areaHa && formatArea(field.areaHa),
-    field.crop,
-    field.soilType && t(`fields.soilTypes.${field.soilType}`),
-    field.farmName,
-  );
+  const subtitle = joinDetails(formatFieldDetails(field), field.farmName);
   const editButton = (
     <HeaderButton
       icon="pencil-outline"

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { HeroCard } from '../../components/ui/HeroCard';
 import { Notice } from '../../components/ui/Notice';
 import { Section } from '../../components/ui/Section';
-import { joinDetails } from '../../i18n/formatters';
 import { useTranslator } from '../../providers/translator';
 import { spacing } from '../../theme/metrics';
 import { ShortcutCard } from './ShortcutCard';
@@ -12,10 +11,9 @@ import { Trends } from './Trends';
 /** Everything above a field's timeline. */
 export function FieldOverview({ field, sessions, actionItems }) {
   const navigation = useNavigation();
-  const { t, formatDate } = useTranslator();
+  const { t, formatActionCounts, formatDate } = useTranslator();
   const openScreen = (routeName) => navigation.navigate(routeName, { fieldId: field.id });
   const [latestSession] = sessions;
-  const doneCount = actionItems.filter((item) => item.done).length;
 
   return (
     <>
@@ -33,10 +31,7 @@ export function FieldOverview({ field, sessions, actionItems }) {
         <ShortcutCard
           icon="format-list-checks"
           title={t('actions.title')}
-          description={joinDetails(
-            t('actions.openCount', { count: actionItems.length - doneCount }),
-            t('actions.doneCount', { count: doneCount }),
-          )}
+          description={formatActionCounts(actionItems)}
           onPress={() => openScreen('ActionList')}
         />
         <ShortcutCard

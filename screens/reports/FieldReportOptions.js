@@ -6,14 +6,12 @@ import { Notice } from '../../components/ui/Notice';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { MAX_REPORT_SESSION_COUNT } from '../../domain/reportFormat';
-import { joinDetails } from '../../i18n/formatters';
 import { useTranslator } from '../../providers/translator';
 
 /** Everything above the list of the field's `sessionCount` sessions. */
 export function FieldReportOptions({ selection, sessionCount, actionItems, hasOpenSubtests }) {
-  const { t } = useTranslator();
+  const { t, formatActionCounts } = useTranslator();
   const max = MAX_REPORT_SESSION_COUNT;
-  const openCount = actionItems.filter((item) => !item.done).length;
 
   const canSelectMore = !selection.isFull && selection.sessionCount < sessionCount;
   const selectLabel = t(sessionCount > max ? 'reports.selectNewest' : 'reports.selectAll', { max });
@@ -33,10 +31,7 @@ export function FieldReportOptions({ selection, sessionCount, actionItems, hasOp
         <RowGroup>
           <CheckboxRow
             title={t('reports.includeActions')}
-            description={joinDetails(
-              t('actions.openCount', { count: openCount }),
-              t('actions.doneCount', { count: actionItems.length - openCount }),
-            )}
+            description={formatActionCounts(actionItems)}
             leading={<IconTile icon="format-list-checks" />}
             isChecked={selection.includesActions}
             onPress={selection.toggleActions}

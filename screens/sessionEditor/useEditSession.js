@@ -44,8 +44,9 @@ export function useEditSession(session) {
       .filter((subtest) => session[subtest] || session.draftSubtests.includes(subtest));
 
     async function writeChanges(sql) {
-      for (const subtest of deletedSubtests)
+      for (const subtest of deletedSubtests) {
         await deleteSubtest(sql, { sessionId: session.id, subtest });
+      }
       await updateSession(sql, session.id, values);
     }
 

@@ -50,7 +50,8 @@ export function useNewSession({ field, template }) {
         generateUuid,
         decimalSeparator,
       });
-      await saveDraft(sql, { sessionId: id, subtest: 'infiltration', formValues: { levels } });
+      const formValues = { levels, isGuidanceRead: false };
+      await saveDraft(sql, { sessionId: id, subtest: 'infiltration', formValues });
     }
   }
 

@@ -6,7 +6,8 @@ import { useSubtestQuery } from './useSubtestQuery';
 export function SubtestScreen({ route }) {
   const { t } = useTranslator();
   const query = useSubtestQuery(route.params);
-  if (!query.data)
+  if (!query.data) {
     return <QueryFallback query={query} title={t(`subtests.names.${route.params.subtest}`)} />;
+  }
   return <Subtest {...query.data} />;
 }

@@ -9,8 +9,7 @@ export function useInitialValues({ subtest, session, draft, lastRingSetup }) {
   const { generateUuid } = useServices();
   const { decimalSeparator } = useTranslator();
 
-  const [initialValues] = useState(() => {
-    if (draft) return draft;
+  function createInputValues() {
     if (subtest === 'general') return { answers: session.general?.answers ?? {} };
     if (subtest === 'structure') return createStructureForm(session, decimalSeparator);
 
@@ -18,6 +17,10 @@ export function useInitialValues({ subtest, session, draft, lastRingSetup }) {
       ? session.infiltration.levels.map((level) => convertToLevelForm(level, decimalSeparator))
       : [createFirstLevelForm({ id: generateUuid(), ringSetup: lastRingSetup, decimalSeparator })];
     return { levels };
-  });
+  }
+
+  const [initialValues] = useState(
+    () => draft ?? { ...createInputValues(), isGuidanceRead: session[subtest] !== null },
+  );
   return initialValues;
 }

@@ -45,8 +45,9 @@ export function LayerQuestionStep({ layerIndex, questionIndex, onStepChange }) {
 
   function getNextLabel() {
     const nextQuestion = LAYER_QUESTIONS[questionIndex + 1];
-    if (nextQuestion)
+    if (nextQuestion) {
       return t('structure.nextStep', { name: localizeText(nextQuestion.label).toLowerCase() });
+    }
     return t(nextStep === 'summary' ? 'structure.showScores' : 'structure.nextLayer');
   }
 

@@ -9,8 +9,9 @@ const SOURCES = [
 /** The camera and gallery buttons for a `usePitPhotoPicker`. `mainSource` gets the filled one. */
 export function PhotoSourceButtons({ picker, mainSource }) {
   const { t } = useTranslator();
-  if (picker.status === 'storing')
+  if (picker.status === 'storing') {
     return <Button isLoading label={t('structure.preparingPhoto')} />;
+  }
 
   return SOURCES.map(({ source, icon, labelKey }) => (
     <Button

@@ -38,8 +38,9 @@ test('labels the live total and verdict as provisional', async () => {
 
   await chooseOptions(user, [2, 2, 1, DONT_KNOW_INDEX]);
 
-  for (const text of ['Provisional · 1 unknown', '5/20', 'Watch'])
+  for (const text of ['Provisional · 1 unknown', '5/20', 'Watch']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
+  }
 });
 
 test('Android Back returns to the previous question with its answer', async () => {

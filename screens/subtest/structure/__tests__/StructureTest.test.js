@@ -20,8 +20,9 @@ async function describeTwoLayers(answers) {
 test('summarises the layer scores and the topsoil score', async () => {
   await describeTwoLayers('0000011111');
 
-  for (const text of ['0–10 cm · Very good', '10+ cm · Fair', '2.2'])
+  for (const text of ['0–10 cm · Very good', '10+ cm · Fair', '2.2']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
+  }
 });
 
 test('has one layer after "No visible layers"', async () => {

@@ -25,8 +25,9 @@ export function CanvasMessage({ editor: { lines, selectedLine, pendingPoint, can
 
   function getDepthError() {
     const limits = NUMBER_LIMITS.depthCm;
-    if (isTypingNewDepth)
+    if (isTypingNewDepth) {
       return getErrorMessage(validateNewDepth(newDepthText, lines), { text: newDepthText, limits });
+    }
     const index = lines.findIndex(({ errorCode }) => errorCode && errorCode !== 'required');
     if (index === -1) return undefined;
     const message = getErrorMessage(lines[index].errorCode, {
