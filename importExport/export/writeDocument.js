@@ -37,17 +37,27 @@ async function readPicture(files, fileName) {
   return hasJpegMarkers(base64) ? base64 : null;
 }
 
-async function writePhotos({ sql, files, fieldIds, writeText }, reportProgress) {
-  const photos = await listSectionRecords(sql, 'photos', fieldIds);
-  let missingPictureCount = 0;
+/** Returns whether the photo has a picture, which is unreachable before the next one is read. */
+async function writePhoto({ files, writeText }, { fileName, ...photo }) {
+  const base64 = await readPicture(files, fileName);
+  if (base64 === null) {
+    await writeText(JSON.stringify({ ...photo, base64 }));
+    return false;
+  }
+  // Base64 needs no escaping, and writing it on its own avoids a copy of the picture.
+  await writeText(`${JSON.stringify(photo).slice(0, -1)},"base64":"`);
+  await writeText(base64);
+  await writeText('"}');
+  return true;
+}
 
-  for (const [index, { fileName, ...photo }] of photos.entries()) {
-    const base64 = await readPicture(files, fileName);
-    const prefix = `${index > 0 ? ',' : ''}\n${JSON.stringify(photo).slice(0, -1)},"base64":`;
-    if (base64 === null) missingPictureCount += 1;
-    // Base64 needs no escaping, and writing it on its own avoids a copy of the picture.
-    const parts = base64 === null ? [`${prefix}null}`] : [`${prefix}"`, base64, '"}'];
-    for (const part of parts) await writeText(part);
+async function writePhotos(context, reportProgress) {
+  const photos = await listSectionRecords(context.sql, 'photos', context.fieldIds);
+  let missingPictureCount = 0;
+  for (const [index, photo] of photos.entries()) {
+    await context.writeText(index === 0 ? '\n' : ',\n');
+    const hasPicture = await writePhoto(context, photo);
+    if (!hasPicture) missingPictureCount += 1;
     await reportProgress((index + 1) / photos.length);
   }
   return missingPictureCount;
