@@ -4,7 +4,8 @@ import { assertCapacity } from '../storage';
 import { createRecordBuffer } from './recordBuffer';
 import { RecordParser } from './recordParser';
 
-export const CHUNK_BYTES = 256 * 1024;
+// Parsing a chunk cannot be interrupted, so its size bounds the delay of a tap on Cancel.
+export const CHUNK_BYTES = 64 * 1024;
 const PARSING_SHARE = 0.98;
 
 /**
