@@ -28,3 +28,5 @@ export const textStyles = {
 
 /** The font scale limit for bars and for text that is already very large. */
 export const COMPACT_FONT_SCALE = 1.3;
+
+export const ICON_FONT_FAMILY = 'SpadtagIcons';
