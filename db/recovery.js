@@ -1,4 +1,4 @@
-import { TEMPORARY_DIRECTORY } from '../domain/storagePaths';
+import { LIBRARY_CACHE_DIRECTORIES, TEMPORARY_DIRECTORY } from '../domain/storagePaths';
 import { listDrafts, saveDraft } from './drafts';
 import { deleteUnreferencedPhotos, storePhoto } from './photoStorage';
 
@@ -20,6 +20,8 @@ async function recoverCameraPhoto(services) {
 /** Completes or removes what the previous run left. A failure is logged and does not stop the app. */
 export async function recoverInterruptedWork(services) {
   await recoverCameraPhoto(services).catch(services.logError);
-  await services.files.deleteDirectory(TEMPORARY_DIRECTORY).catch(services.logError);
+  for (const directory of [TEMPORARY_DIRECTORY, ...LIBRARY_CACHE_DIRECTORIES]) {
+    await services.files.deleteDirectory(directory).catch(services.logError);
+  }
   await deleteUnreferencedPhotos(services);
 }

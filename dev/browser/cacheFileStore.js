@@ -13,7 +13,12 @@ async function startFileServer() {
 
 /** A store for `createFakeFiles` in the browser's Cache Storage, which survives a reload. */
 export async function openCacheFileStore() {
-  const [cache] = await Promise.all([caches.open('files'), startFileServer()]);
+  const [documentCache, temporaryCache] = await Promise.all([
+    caches.open('document'),
+    caches.open('cache'),
+    startFileServer(),
+  ]);
+  const getCache = (path) => (path.startsWith('document/') ? documentCache : temporaryCache);
   const getUri = (path) => URI_PREFIX + path.split('/').map(encodeURIComponent).join('/');
   const getPath = (uri) =>
     uri.startsWith(URI_PREFIX) ? decodeURIComponent(uri.slice(URI_PREFIX.length)) : null;
@@ -23,9 +28,12 @@ export async function openCacheFileStore() {
     getUri,
     getPath,
     readExternalUri: async (uri) => readBody(await fetch(uri)),
-    readBytes: async (path) => readBody(await cache.match(getUri(path))),
-    writeBytes: (path, bytes) => cache.put(getUri(path), new Response(bytes)),
-    deletePath: (path) => cache.delete(getUri(path)),
-    listPaths: async () => (await cache.keys()).map(({ url }) => getPath(url)),
+    readBytes: async (path) => readBody(await getCache(path).match(getUri(path))),
+    writeBytes: (path, bytes) => getCache(path).put(getUri(path), new Response(bytes)),
+    deletePath: (path) => getCache(path).delete(getUri(path)),
+    async listPaths(prefix) {
+      const requests = await getCache(prefix).keys();
+      return requests.map(({ url }) => getPath(url)).filter((path) => path.startsWith(prefix));
+    },
   };
 }

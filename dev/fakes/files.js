@@ -70,9 +70,7 @@ export function createFakeFiles(store) {
     },
 
     async deleteDirectory(directoryPath) {
-      const paths = (await store.listPaths()).filter((path) =>
-        path.startsWith(`${directoryPath}/`),
-      );
+      const paths = await store.listPaths(`${directoryPath}/`);
       await Promise.all(paths.map(store.deletePath));
     },
   };

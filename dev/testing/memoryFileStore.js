@@ -12,6 +12,7 @@ export function createMemoryFileStore() {
     readBytes: async (path) => bytesByPath.get(path),
     writeBytes: async (path, bytes) => bytesByPath.set(path, bytes),
     deletePath: async (path) => bytesByPath.delete(path),
-    listPaths: async () => [...bytesByPath.keys()],
+    listPaths: async (prefix = '') =>
+      [...bytesByPath.keys()].filter((path) => path.startsWith(prefix)),
   };
 }

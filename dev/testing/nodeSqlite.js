@@ -1,11 +1,11 @@
 import { Database } from 'node-sqlite3-wasm';
 
 /**
- * Returns an `openDatabase` service with expo-sqlite's async methods, on one in-memory database.
+ * Returns an `openDatabase` service with expo-sqlite's async methods, in memory or at `filePath`.
  * Opening it again acts like a restart: an open transaction is lost, and foreign keys are off.
  */
-export function createNodeSqlite() {
-  const database = new Database();
+export function createNodeSqlite(filePath) {
+  const database = new Database(filePath);
 
   return async function openDatabase() {
     if (database.inTransaction) database.exec('ROLLBACK');

@@ -61,8 +61,6 @@ export async function createTestServices({ fields = [], ...overrides } = {}) {
 }
 
 export async function listPhotoFileNames({ fileStore }) {
-  const paths = await fileStore.listPaths();
-  return paths
-    .filter((filePath) => filePath.startsWith(PHOTO_DIRECTORY))
-    .map((filePath) => path.basename(filePath));
+  const paths = await fileStore.listPaths(PHOTO_DIRECTORY);
+  return paths.map((filePath) => path.basename(filePath));
 }
