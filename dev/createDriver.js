@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../components/ui/doubleTap';
 
 const FINGER_REST_MS = 150;
@@ -50,6 +51,24 @@ export function createDriver(page) {
     tapTab: (name) => tapElement(findControl('tab', name)),
     fillInput: (label, text) =>
       page.getByRole('textbox', { name: label, exact: true }).last().fill(text),
+
+    /** Downloads the file that the preview's share sheet or mail draft shows. */
+    async downloadSharedFile() {
+      const link = page.getByRole('link', { name: 'Download' });
+      await link.waitFor({ timeout: 120_000 });
+      const [download] = await Promise.all([page.waitForEvent('download'), link.click()]);
+      return {
+        fileName: download.suggestedFilename(),
+        text: await readFile(await download.path(), 'utf8'),
+      };
+    },
+
+    /** Prints `html` in Chromium, the engine of Android's web view. */
+    async printToPdf(html) {
+      const printPage = await page.context().newPage();
+      await printPage.setContent(html);
+      return printPage.pdf({ preferCSSPageSize: true });
+    },
 
     /** @param {string} [query] The preview's query parameters, such as 'demo&camera=denied'. */
     async openApp(query = '') {

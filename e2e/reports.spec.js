@@ -1,25 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { test } from './fixtures';
 import { readPdfPages } from './readPdfPages';
 
 const HTML_NAME = `<b>Å/"ö" & 'x'</b>`;
-
-/** Downloads the file that the preview's share sheet or mail draft shows. */
-async function downloadFile(page) {
-  const downloadPromise = page.waitForEvent('download');
-  await page.getByRole('link', { name: 'Download' }).click();
-  const download = await downloadPromise;
-  const text = await readFile(await download.path(), 'utf8');
-  return { fileName: download.suggestedFilename(), text };
-}
-
-/** Prints `html` in Chromium, the engine of Android's web view. */
-async function printToPdf(context, html) {
-  const page = await context.newPage();
-  await page.setContent(html);
-  return page.pdf({ preferCSSPageSize: true });
-}
 
 test('check 12: in airplane mode the PDF is built and the share sheet opens', async ({
   driver,
@@ -36,7 +19,7 @@ test('check 12: in airplane mode the PDF is built and the share sheet opens', as
   await expect(page.getByRole('dialog', { name: 'Share sheet' })).toContainText(
     /Soil-report-Norrgärdet-\d{4}-\d\d-\d\d\.pdf/,
   );
-  const pdf = await printToPdf(context, (await downloadFile(page)).text);
+  const pdf = await driver.printToPdf((await driver.downloadSharedFile()).text);
   const pages = await readPdfPages(pdf);
   const photoPages = pages.filter(({ imageCount }) => imageCount > 0);
 
@@ -59,7 +42,6 @@ test('a name with HTML characters is literal text in the subject and the PDF', a
   driver,
   flows,
   page,
-  context,
 }) => {
   await driver.openApp();
   await flows.openSubtest('general', HTML_NAME);
@@ -70,8 +52,8 @@ test('a name with HTML characters is literal text in the subject and the PDF', a
   await driver.tapButton('Send by e-mail');
 
   await expect(driver.findText(`Subject: Soil report – ${HTML_NAME}`)).toBeVisible();
-  const { fileName, text: html } = await downloadFile(page);
-  const [firstPage] = await readPdfPages(await printToPdf(context, html));
+  const { fileName, text: html } = await driver.downloadSharedFile();
+  const [firstPage] = await readPdfPages(await driver.printToPdf(html));
   expect(fileName).toMatch(/^Soil-report-b-Å-ö-x-b-\d{4}-\d\d-\d\d\.html$/);
   expect(firstPage.text).toContain(HTML_NAME);
   expect(firstPage.text).toContain('0/20 Good 10 unknown');
@@ -89,14 +71,14 @@ test('without a mail app, Send by e-mail opens the share sheet', async ({ driver
   );
 });
 
-test('the printed farm report lists one farm, worst first', async ({ driver, page, context }) => {
+test('the printed farm report lists one farm, worst first', async ({ driver }) => {
   await driver.openApp('demo');
   await driver.tapButton('Farm report');
   await driver.tapRadio('Ekbacken');
 
   await driver.tapButton(/^Share$/);
 
-  const pdf = await printToPdf(context, (await downloadFile(page)).text);
+  const pdf = await driver.printToPdf((await driver.downloadSharedFile()).text);
   const [{ text }] = await readPdfPages(pdf);
   expect(text).toMatch(/Åkanten.*Storängen.*Norrgärdet.*Sandbacken.*Hemskiftet.*Kvarnängen/);
   expect(text).not.toContain('Mossen');

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { pickFile } from '../dev/pickFile';
 import { buildSampleText } from '../dev/testing/sampleExport';
@@ -27,13 +26,10 @@ async function exportField(driver, name) {
   await driver.tapButton('All fields');
   await driver.tapRadio(name);
   await driver.tapButton('Export');
-  const [download] = await Promise.all([
-    driver.page.waitForEvent('download'),
-    driver.findControl('link', 'Download').click(),
-  ]);
+  const { text } = await driver.downloadSharedFile();
   await driver.tapButton('Close');
   await driver.tapButton('Done');
-  return readFile(await download.path());
+  return text;
 }
 
 async function deleteField(driver, name) {

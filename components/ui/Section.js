@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import { AppText } from './AppText';
 
@@ -14,9 +14,7 @@ export function Section({ title, suffix, action, style, children }) {
           color="onSurfaceVariant"
           style={styles.heading}
         >
-          <AppText variant="sectionHeading" color="onSurfaceVariant" style={styles.title}>
-            {title}
-          </AppText>
+          <Text style={styles.title}>{title}</Text>
           {suffix !== undefined && ` · ${suffix}`}
         </AppText>
         {action}
