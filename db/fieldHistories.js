@@ -4,20 +4,29 @@ import { listSessionDetails } from './sessionDetails';
 import { IN_JSON_LIST } from './statements';
 
 /**
- * Returns `{ field, sessions, actionItems }` for each of `fieldIds`, in the same order. The
- * sessions have their details, newest first.
+ * Returns `{ field, sessions, actionItems }` for each of `fieldIds` that exists, in the same order.
+ * The sessions have their details, newest first.
  */
 export async function listFieldHistories(sql, fieldIds) {
-  const fields = await sql.getAllAsync(`SELECT * FROM fields WHERE id ${IN_JSON_LIST}`, [
-    JSON.stringify(fieldIds),
+  const [fields, sessions, actionItems] = await Promise.all([
+    sql.getAllAsync(`SELECT * FROM fields WHERE id ${IN_JSON_LIST}`, [JSON.stringify(fieldIds)]),
+    listSessionDetails(sql, fieldIds),
+    listActionItems(sql, fieldIds),
   ]);
-  const getFieldId = (record) => record.fieldId;
-  const sessionsByFieldId = groupItems(await listSessionDetails(sql, fieldIds), getFieldId);
-  const itemsByFieldId = groupItems(await listActionItems(sql, fieldIds), getFieldId);
+  const sessionsByFieldId = groupItems(sessions, (session) => session.fieldId);
+  const itemsByFieldId = groupItems(actionItems, (item) => item.fieldId);
 
-  return fieldIds.map((fieldId) => ({
-    field: fields.find(({ id }) => id === fieldId),
-    sessions: sessionsByFieldId.get(fieldId) ?? [],
-    actionItems: itemsByFieldId.get(fieldId) ?? [],
-  }));
+  return fields
+    .sort((first, second) => fieldIds.indexOf(first.id) - fieldIds.indexOf(second.id))
+    .map((field) => ({
+      field,
+      sessions: sessionsByFieldId.get(field.id) ?? [],
+      actionItems: itemsByFieldId.get(field.id) ?? [],
+    }));
+}
+
+/** Returns the history of one field, or null if it does not exist. */
+export async function getFieldHistory(sql, fieldId) {
+  const [history = null] = await listFieldHistories(sql, [fieldId]);
+  return history;
 }

@@ -15,9 +15,11 @@ async function querySessionDetails(sql, columnName, values) {
     [JSON.stringify(values)],
   );
   const sessionIds = rows.map((row) => row.id);
-  const generalResults = await getGeneralResults(sql, sessionIds);
-  const structureResults = await getStructureResults(sql, sessionIds);
-  const infiltrationResults = await getInfiltrationResults(sql, sessionIds);
+  const [generalResults, structureResults, infiltrationResults] = await Promise.all([
+    getGeneralResults(sql, sessionIds),
+    getStructureResults(sql, sessionIds),
+    getInfiltrationResults(sql, sessionIds),
+  ]);
 
   return rows.map((row) => ({
     ...parseSessionRow(row),

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
-import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { openConnection } from '../db/connection';
+import { detachHiddenScreens } from './browser/detachHiddenScreens';
 import { createPreviewServices, PIT_WALL_PICTURE } from './browser/previewServices';
 import { simulateFontScale } from './browser/simulateFontScale';
 import { seedDemoData } from './demo/seedDemoData';
@@ -42,6 +42,5 @@ async function startPreview() {
   registerRootComponent(() => <App services={services} />);
 }
 
-// Detaches inactive tabs, as a phone does by default.
-enableScreens();
+detachHiddenScreens();
 startPreview();

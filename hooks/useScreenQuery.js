@@ -11,7 +11,7 @@ import { useServices } from '../providers/services';
  * only the focused screen; a covered screen reloads when it regains the focus. With `isSnapshot`
  * the data is read once, as the initial values of a form.
  */
-export function useScreenQuery(readData, parameter, { isSnapshot = false } = {}) {
+export function useScreenQuery(readData, parameter, { isSnapshot = false, initialData } = {}) {
   const { database } = useServices();
   const queryClient = useQueryClient();
   const navigation = useNavigation();
@@ -21,6 +21,7 @@ export function useScreenQuery(readData, parameter, { isSnapshot = false } = {})
     queryKey: [callerId, parameter],
     queryFn: () => database.read((sql) => readData(sql, parameter)),
     enabled: (query) => query.state.status === 'pending' || navigation.isFocused(),
+    initialData,
     staleTime: isSnapshot ? 'static' : Infinity,
   });
 

@@ -5,6 +5,7 @@ import { MapScreen } from '../screens/map/MapScreen';
 import { MeasuresScreen } from '../screens/measures/MeasuresScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { FloatingTabBar } from './FloatingTabBar';
+import { TabScreenLayout } from './TabScreenLayout';
 
 const Tab = createBottomTabNavigator();
 
@@ -13,6 +14,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       tabBar={(props) => <FloatingTabBar {...props} />}
+      screenLayout={(props) => <TabScreenLayout {...props} />}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Fields" getComponent={() => FieldsScreen} />

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { contentColumn, spacing } from '../../theme/metrics';
 import { ScreenFooter } from './ScreenFooter';
 import { useBottomInset } from './useBottomInset';
@@ -23,7 +23,7 @@ export function ListContent({
   const listRef = useRef(null);
 
   useEffect(() => {
-    listRef.current.scrollToTop({ animated: false });
+    if (scrollResetKey) listRef.current.scrollToTop({ animated: false });
   }, [scrollResetKey]);
 
   return (
@@ -34,6 +34,7 @@ export function ListContent({
         renderItem={({ item }) => wrapInCell(renderRow(item))}
         ListEmptyComponent={wrapInCell(empty)}
         keyExtractor={(item) => item.id}
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         // By default the list follows its first visible row when the rows are sorted or filtered.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -15,6 +15,7 @@ class NativeDatabase {
 class NativeStatement {
   finalizeAsync = doNothing;
   getColumnNamesAsync = async () => Object.keys(this.rows[0] ?? {});
+  stepAsync = async () => null;
   getAllAsync = async () => this.rows.slice(1).map(Object.values);
 
   async runAsync(_, parameters) {

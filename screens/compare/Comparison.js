@@ -1,4 +1,5 @@
 import NoComparisonScene from '../../assets/illustrations/states/no-comparison.svg';
+import { BelowFold } from '../../components/layout/BelowFold';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { compareSessions } from '../../domain/comparison';
 import { useTranslator } from '../../providers/translator';
@@ -39,13 +40,15 @@ export function Comparison({ earlier, later, actionItems }) {
         <LayerComparison earlier={earlier.structure} later={later.structure} {...structure} />
       )}
       {infiltration && <InfiltrationComparison levelPairs={infiltration.levelPairs} />}
-      <DoneItems items={doneItems} />
-      {structure && <PhotoComparison sessions={[earlier, later]} />}
-      {answerComparisons.length > 0 && (
-        <ChangedAnswers
-          answers={answerComparisons.flatMap(({ changedAnswers }) => changedAnswers)}
-        />
-      )}
+      <BelowFold>
+        <DoneItems items={doneItems} />
+        {structure && <PhotoComparison sessions={[earlier, later]} />}
+        {answerComparisons.length > 0 && (
+          <ChangedAnswers
+            answers={answerComparisons.flatMap(({ changedAnswers }) => changedAnswers)}
+          />
+        )}
+      </BelowFold>
     </>
   );
 }

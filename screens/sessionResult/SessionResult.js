@@ -1,3 +1,4 @@
+import { BelowFold } from '../../components/layout/BelowFold';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { GeneralAnswerList } from '../../components/results/GeneralAnswerList';
@@ -43,22 +44,24 @@ export function SessionResult({ session, field, actionItems }) {
             <StructureResult structure={structure} />
           </SubtestSection>
         )}
-        <SessionRecommendations session={session} field={field} actionItems={actionItems} />
-        {infiltration && (
-          <SubtestSection session={session} subtest="infiltration" onEdit={openSubtest}>
-            {infiltration.levels.map((level) => (
-              <RateCard key={level.id} level={level} />
-            ))}
-          </SubtestSection>
-        )}
-        {general && (
-          <SubtestSection session={session} subtest="general" onEdit={openSubtest}>
-            <GeneralAnswerList answers={general.answers} />
-          </SubtestSection>
-        )}
-        <RemainingSubtests session={session} onOpen={openSubtest} onAdd={addSubtest} />
-        <SessionLocation session={session} field={field} />
-        <SessionFacts session={session} />
+        <BelowFold>
+          <SessionRecommendations session={session} field={field} actionItems={actionItems} />
+          {infiltration && (
+            <SubtestSection session={session} subtest="infiltration" onEdit={openSubtest}>
+              {infiltration.levels.map((level) => (
+                <RateCard key={level.id} level={level} />
+              ))}
+            </SubtestSection>
+          )}
+          {general && (
+            <SubtestSection session={session} subtest="general" onEdit={openSubtest}>
+              <GeneralAnswerList answers={general.answers} />
+            </SubtestSection>
+          )}
+          <RemainingSubtests session={session} onOpen={openSubtest} onAdd={addSubtest} />
+          <SessionLocation session={session} field={field} />
+          <SessionFacts session={session} />
+        </BelowFold>
       </ScrollContent>
     </Screen>
   );

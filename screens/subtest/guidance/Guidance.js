@@ -1,3 +1,4 @@
+import { BelowFold } from '../../../components/layout/BelowFold';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { Button } from '../../../components/ui/Button';
@@ -40,11 +41,13 @@ export function Guidance({ subtest, buttonLabel, onButtonPress }) {
             ))}
           </ChipRow>
         </Section>
-        <Section title={t('subtests.steps')}>
-          {steps.map((step, index) => (
-            <GuidanceStep key={step.key} step={step} stepNumber={index + 1} />
-          ))}
-        </Section>
+        <BelowFold>
+          <Section title={t('subtests.steps')}>
+            {steps.map((step, index) => (
+              <GuidanceStep key={step.key} step={step} stepNumber={index + 1} />
+            ))}
+          </Section>
+        </BelowFold>
       </ScrollContent>
     </Screen>
   );
