@@ -10,7 +10,7 @@ export const FAULT_TOURS = [
       await flows.addField('Norrgärdet');
       await tapButton('Norrgärdet');
       await setDatabaseFault('unreadable');
-      await tapButton(t('actions.title'));
+      await tapButton(t('sessions.new'));
       await recordState('error');
       await setDatabaseFault('stalled');
       await tapButton(t('common.tryAgain'));
