@@ -1,6 +1,6 @@
 import { convertToFramePoint, convertToViewport } from './mapProjection';
 
-const MAX_CLUSTER_COUNT = 40;
+const MAX_CLUSTER_COUNT = 24;
 /** One touch target, so that no pin covers another. */
 const MIN_SPACING = 48;
 const SPACING_GROWTH = 1.5;

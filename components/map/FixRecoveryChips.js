@@ -10,9 +10,10 @@ export function FixRecoveryChips({ status, onRetry }) {
   const { t } = useTranslator();
   return (
     <>
-      <Chip label={t('common.tryAgain')} onPress={onRetry} />
+      <Chip isStretched label={t('common.tryAgain')} onPress={onRetry} />
       {PERMISSION_STATUSES.includes(status) && (
         <Chip
+          isStretched
           label={t('common.openSettings')}
           onPress={() => links.openAppSettings().catch(logError)}
         />

@@ -15,6 +15,7 @@ export function ListRow({
   titleColor,
   description,
   detail,
+  maxLineCount,
   leading,
   value,
   trailing,
@@ -28,11 +29,11 @@ export function ListRow({
       {leading}
       <View style={styles.body}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <AppText variant={titleVariant} color={titleColor}>
+          <AppText variant={titleVariant} color={titleColor} numberOfLines={maxLineCount}>
             {title}
           </AppText>
           {Boolean(description) && (
-            <AppText variant="caption" color="onSurfaceVariant">
+            <AppText variant="caption" color="onSurfaceVariant" numberOfLines={maxLineCount}>
               {description}
             </AppText>
           )}

@@ -19,9 +19,13 @@ export function simulateFontScale(fontScale) {
     for (const element of document.querySelectorAll('#root [dir=auto]:not([data-scaled])')) {
       const scale = Math.min(fontScale, getScaleLimit(element));
       const { fontSize, lineHeight } = getComputedStyle(element);
+      const scaledStyle = {
+        fontSize: `calc(${fontSize} * ${scale})`,
+        lineHeight: `calc(${lineHeight} * ${scale})`,
+      };
       element.dataset.scaled = 'true';
-      element.style.fontSize = `calc(${fontSize} * ${scale})`;
-      element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+      // Unlike an inline style, a finished animation survives React's updates.
+      element.animate(scaledStyle, { fill: 'forwards' });
     }
   };
   new MutationObserver(scaleNewText).observe(document.body, { childList: true, subtree: true });

@@ -2,7 +2,7 @@ export const structure = {
   en: {
     stepNumber: 'Step %{number} of %{total}',
     stages: {
-      photo: 'Photograph the pit',
+      photo: 'Take the photo',
       lines: 'Draw the layers',
       questions: 'Describe the layers',
       summary: 'Layer scores',
@@ -52,7 +52,7 @@ export const structure = {
   sv: {
     stepNumber: 'Steg %{number} av %{total}',
     stages: {
-      photo: 'Fotografera gropen',
+      photo: 'Fota gropen',
       lines: 'Rita in skikten',
       questions: 'Beskriv skikten',
       summary: 'Skiktens poäng',

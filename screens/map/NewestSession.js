@@ -14,6 +14,7 @@ export function NewestSession({ site, query, onPress }) {
     title: site.fieldName,
     titleVariant: 'title',
     description: site.siteName,
+    maxLineCount: 1,
     style: styles.row,
   };
 

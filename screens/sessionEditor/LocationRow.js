@@ -49,12 +49,17 @@ export function LocationRow({ choice, template, children }) {
       <View style={styles.actions}>
         <ChipRow>
           <Chip
+            isStretched
             icon="map-marker"
             label={t(hasLocation(location) ? 'location.movePin' : 'location.placePin')}
             onPress={choice.openPicker}
           />
-          {!isSkipped && <Chip label={t('location.skip')} onPress={choice.skipLocation} />}
-          {isGpsUnused && <Chip label={t('location.useGps')} onPress={choice.switchToGps} />}
+          {!isSkipped && (
+            <Chip isStretched label={t('location.skip')} onPress={choice.skipLocation} />
+          )}
+          {isGpsUnused && (
+            <Chip isStretched label={t('location.useGps')} onPress={choice.switchToGps} />
+          )}
           {hasGpsFailed && <FixRecoveryChips status={status} onRetry={choice.switchToGps} />}
         </ChipRow>
       </View>
