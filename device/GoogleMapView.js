@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
+import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import { MAX_ZOOM, MIN_ZOOM } from '../domain/mapCamera';
-import { PIN_COLORS } from '../theme/mapColors';
 import { CAMERA_ANIMATION_MS } from '../theme/mapMetrics';
+import { GooglePin } from './GooglePin';
 
 // "hybrid" is the satellite picture with roads and place names.
 const MAP_TYPES = { satellite: 'hybrid', standard: 'standard' };
@@ -18,6 +18,11 @@ function convertToPosition({ latitude, longitude }) {
 
 function convertToGoogleCamera({ lat, lng, zoom }) {
   return { center: convertToCoordinate({ lat, lng }), zoom, heading: 0, pitch: 0 };
+}
+
+/** On Android, a marker that moves among its siblings leaves a copy of itself on the map. */
+function sortById(pins) {
+  return [...pins].sort((first, second) => (first.id < second.id ? -1 : 1));
 }
 
 /** Google's map behind the MapView interface, which `FallbackMap` documents. */
@@ -86,16 +91,8 @@ export function GoogleMapView({
       onRegionChangeComplete={handleMoveEnd}
       onPress={({ nativeEvent }) => onPress(convertToPosition(nativeEvent.coordinate))}
     >
-      {pins.map((pin) => (
-        <Marker
-          key={pin.id}
-          coordinate={convertToCoordinate(pin)}
-          title={pin.label}
-          pinColor={PIN_COLORS[pin.tone].fill}
-          // Otherwise the press bubbles to the map's own onPress.
-          stopPropagation
-          onPress={() => onPinPress(pin)}
-        />
+      {sortById(pins).map((pin) => (
+        <GooglePin key={pin.id} pin={pin} onPress={onPinPress} />
       ))}
     </MapView>
   );

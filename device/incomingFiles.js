@@ -3,9 +3,6 @@ import { Linking, Platform } from 'react-native';
 const FILE_URL = /^(file|content):\/\//;
 const INBOX_FILE_URL = /Inbox\/[^/]+$/;
 
-// `getInitialURL` returns the same URL for as long as the app runs.
-let isInitialUrlConsumed = false;
-
 /** iOS copies the file to the app's Inbox. Any other file is not the app's to delete. */
 function convertToSource(url) {
   if (!url || !FILE_URL.test(url)) return null;
@@ -13,20 +10,25 @@ function convertToSource(url) {
 }
 
 /** The files that other apps open with this one, each as `{ uri, isAppCopy }`. */
-export const incomingFiles = {
-  /** Resolves, once, to the file that started the app; else to null. */
-  async takeInitialFile() {
-    if (isInitialUrlConsumed) return null;
-    isInitialUrlConsumed = true;
-    return convertToSource(await Linking.getInitialURL());
-  },
+export function createIncomingFiles() {
+  // `getInitialURL` returns the same URL for as long as the app is mounted.
+  let isInitialUrlConsumed = false;
 
-  /** Calls `onFile` for each file opened while the app runs. Returns a function that stops it. */
-  addListener(onFile) {
-    const subscription = Linking.addEventListener('url', ({ url }) => {
-      const source = convertToSource(url);
-      if (source) onFile(source);
-    });
-    return () => subscription.remove();
-  },
-};
+  return {
+    /** Resolves, once, to the file that started the app; else to null. */
+    async takeInitialFile() {
+      if (isInitialUrlConsumed) return null;
+      isInitialUrlConsumed = true;
+      return convertToSource(await Linking.getInitialURL());
+    },
+
+    /** Calls `onFile` for each file opened while the app runs. Returns a function that stops it. */
+    addListener(onFile) {
+      const subscription = Linking.addEventListener('url', ({ url }) => {
+        const source = convertToSource(url);
+        if (source) onFile(source);
+      });
+      return () => subscription.remove();
+    },
+  };
+}

@@ -7,7 +7,7 @@ import { documentPicker } from './documentPicker';
 import { files } from './files';
 import { haptics } from './haptics';
 import { images } from './images';
-import { incomingFiles } from './incomingFiles';
+import { createIncomingFiles } from './incomingFiles';
 import { keepAwake } from './keepAwake';
 import { getDeviceLanguageCode } from './language';
 import { links } from './links';
@@ -32,7 +32,7 @@ export function createDeviceServices() {
     getDeviceLanguageCode,
     haptics,
     images,
-    incomingFiles,
+    incomingFiles: createIncomingFiles(),
     keepAwake,
     links,
     location,

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { contentColumn, spacing } from '../../theme/metrics';
 import { ScreenFooter } from './ScreenFooter';
 import { useBottomInset } from './useBottomInset';
@@ -19,6 +20,8 @@ export function ListContent({
   ...listProps
 }) {
   const bottomInset = useBottomInset();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const paddingBottom = Math.max(footer ? 0 : bottomInset, keyboardHeight);
   const wrapInCell = (content) => (content ? <View style={styles.cell}>{content}</View> : null);
   const listRef = useRef(null);
 
@@ -38,7 +41,7 @@ export function ListContent({
         keyboardShouldPersistTaps="handled"
         // By default the list follows its first visible row when the rows are sorted or filtered.
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingTop: spacing.lg, paddingBottom: footer ? 0 : bottomInset }}
+        contentContainerStyle={{ paddingTop: spacing.lg, paddingBottom }}
         {...listProps}
       />
       {footer && <ScreenFooter hint={footerHint}>{footer}</ScreenFooter>}

@@ -7,11 +7,11 @@ import { ScoreTile } from './ScoreTile';
 /** A scored layer with its answers. */
 export function LayerRow({ layer, ...rowProps }) {
   const translator = useTranslator();
-  const { t, formatLayerRange } = translator;
+  const { formatLayerRange, formatScoreWord } = translator;
   return (
     <ListRow
       leading={<ScoreTile score={layer.score} />}
-      title={joinDetails(formatLayerRange(layer), t(`results.layerScores.${layer.score}`))}
+      title={joinDetails(formatLayerRange(layer), formatScoreWord(layer.score))}
       description={describeLayerAnswers(layer.answers, translator)}
       {...rowProps}
     />

@@ -5,8 +5,7 @@ import { TONE_ICONS } from './toneIcons';
 
 /** The word for a layer score, or for the whole score nearest to a topsoil score. */
 export function LayerScoreBadge({ score }) {
-  const { t } = useTranslator();
+  const { formatScoreWord } = useTranslator();
   const tone = getLayerScoreTone(score);
-  const label = t(`results.layerScores.${Math.round(score)}`);
-  return <Badge tone={tone} icon={TONE_ICONS[tone]} label={label} />;
+  return <Badge tone={tone} icon={TONE_ICONS[tone]} label={formatScoreWord(score)} />;
 }

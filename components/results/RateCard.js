@@ -47,5 +47,5 @@ export function RateCard({ level, title, ...cardProps }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, borderWidth: 0 },
-  figures: { flexGrow: 1, flexShrink: 1 },
+  figures: { flexGrow: 1, maxWidth: '100%' },
 });

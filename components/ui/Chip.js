@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 export function Chip({
   label,
   icon,
-  iconColor = 'primary',
+
   isSelected = false,
   isStretched = false,
   ...props
@@ -31,7 +31,7 @@ export function Chip({
       {...props}
     >
       {icon && (
-        <Icon name={icon} color={isSelected ? 'onPrimary' : iconColor} size={sizes.iconMedium} />
+        <Icon name={icon} color={isSelected ? 'onPrimary' : 'primary'} size={sizes.iconMedium} />
       )}
       <AppText variant="label" color={isSelected ? 'onPrimary' : 'onSurface'} style={styles.label}>
         {label}

@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink, Yoga would ignore the flex basis of a row's only flexible child and never wrap.
+  text: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal, useTheme } from 'react-native-paper';
 import { useTranslator } from '../../providers/translator';
-import { contentColumn, radii, sizes, spacing } from '../../theme/metrics';
+import { radii, sizes, spacing } from '../../theme/metrics';
 import { useAnnouncement } from './useAnnouncement';
 
 const MAX_HEIGHT_RATIO = 0.8;
@@ -12,7 +12,9 @@ const MAX_WIDTH = 480;
 export function ModalPanel({ isVisible, position, title, onDismiss, children }) {
   const { colors } = useTheme();
   const { t } = useTranslator();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  // Paper splits a style between two views on iOS, which separates `maxWidth` from `width`.
+  const panelWidth = Math.min(width - 2 * styles[position].padding, MAX_WIDTH);
   useAnnouncement(isVisible && title);
 
   useEffect(() => {
@@ -28,7 +30,11 @@ export function ModalPanel({ isVisible, position, title, onDismiss, children }) 
         style={styles[position]}
         contentContainerStyle={[
           styles.panel,
-          { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+          {
+            width: panelWidth,
+            backgroundColor: colors.surface,
+            borderColor: colors.outlineVariant,
+          },
         ]}
       >
         <View role="dialog" aria-label={title} style={{ maxHeight: height * MAX_HEIGHT_RATIO }}>
@@ -43,8 +49,8 @@ const styles = StyleSheet.create({
   center: { justifyContent: 'center', padding: spacing.xl },
   bottom: { justifyContent: 'flex-end', padding: spacing.sm },
   panel: {
-    ...contentColumn,
-    maxWidth: MAX_WIDTH,
+    maxWidth: '100%',
+    alignSelf: 'center',
     borderRadius: radii.hero,
     borderWidth: sizes.border,
   },

@@ -1,7 +1,7 @@
 import { BottomSheet } from './BottomSheet';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
-import { SelectionMark } from './SelectionMark';
+import { RadioRow } from './RadioRow';
 
 /**
  * A sheet of `options`, each `{ label, onPress, description?, icon?, isDestructive?, isSelected? }`.
@@ -10,17 +10,16 @@ import { SelectionMark } from './SelectionMark';
 export function OptionSheet({ options, onDismiss, ...sheetProps }) {
   function renderOption({ item: option }) {
     const { label, description, icon, isDestructive, isSelected } = option;
-    const isRadio = isSelected !== undefined;
+    const Row = isSelected === undefined ? ListRow : RadioRow;
     const color = isDestructive ? 'error' : undefined;
     return (
-      <ListRow
-        role={isRadio ? 'radio' : 'button'}
-        aria-checked={isSelected}
+      <Row
+        isChecked={isSelected}
         title={label}
         titleColor={color}
         description={description}
         leading={icon && <IconTile icon={icon} color={color} />}
-        trailing={isRadio && <SelectionMark type="radio" isChecked={isSelected} />}
+
         onPress={() => {
           onDismiss();
           return option.onPress();

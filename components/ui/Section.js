@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
   // The action's touch target supplies the space above the heading.
   withAction: { marginTop: -spacing.sm },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  heading: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
+  heading: { flexGrow: 1, maxWidth: '100%', paddingVertical: spacing.sm },
   title: { textTransform: 'uppercase' },
   content: { gap: spacing.md },
 });

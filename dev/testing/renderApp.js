@@ -5,7 +5,7 @@ import { createTestServices } from './testServices';
 
 /** The time at which every screen test starts: 15 May 2027, 10:00 in Sweden. */
 const START_TIME = new Date('2027-05-15T08:00:00Z');
-const MEASURED_LAYOUT = { x: 0, y: 0, width: 360, height: 480 };
+const MEASURED_LAYOUT = { x: 0, y: 0, width: 408, height: 480 };
 const SETTLE_STEP_MS = 200;
 const SETTLE_STEP_COUNT = 4;
 

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { GoogleMapView } from '../GoogleMapView';
 
 const mockMap = { animateCamera: jest.fn(), getCamera: jest.fn() };
+const mockMarker = { hideCallout: jest.fn() };
 
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = require('react');
@@ -10,10 +11,14 @@ jest.mock('react-native-maps', () => {
     useImperativeHandle(ref, () => mockMap);
     return <View testID="map" {...props} />;
   }
+  function MockMarker({ ref, ...props }) {
+    useImperativeHandle(ref, () => mockMarker);
+    return <View testID="marker" {...props} />;
+  }
   return {
     __esModule: true,
     default: MockMapView,
-    Marker: (props) => <View testID="marker" {...props} />,
+    Marker: MockMarker,
     PROVIDER_GOOGLE: 'google',
   };
 });
@@ -159,4 +164,25 @@ test('reports a camera that cannot be read', async () => {
   await emitMapEvent('regionChangeComplete', {}, { isGesture: true });
 
   expect(onError).toHaveBeenCalledWith(new Error('view not found'));
+});
+
+test('keeps its markers in one order when the pins are reordered', () => {
+  const { changeProps } = renderMap();
+
+  changeProps({ pins: [{ ...PIN, id: 'b', label: 'Åkanten' }, PIN] });
+
+  expect(screen.getAllByTestId('marker').map(({ props }) => props.title)).toEqual([
+    'Mossen, No verdict',
+    'Åkanten',
+  ]);
+});
+
+test('hides the info window of a pin that is deselected', () => {
+  const { changeProps } = renderMap();
+  fireEvent.press(screen.getByTestId('marker'));
+  changeProps({ pins: [{ ...PIN, isSelected: true }] });
+
+  changeProps({ pins: [PIN] });
+
+  expect(mockMarker.hideCallout).toHaveBeenCalledTimes(1);
 });

@@ -1,7 +1,8 @@
 import { Linking, Platform } from 'react-native';
-import { incomingFiles } from '../incomingFiles';
+import { createIncomingFiles } from '../incomingFiles';
 
 const CONTENT_URL = 'content://mail/attachments/7';
+const incomingFiles = createIncomingFiles();
 
 function receiveUrl(url) {
   const onFile = jest.fn();

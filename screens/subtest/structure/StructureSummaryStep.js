@@ -9,7 +9,7 @@ import { RowGroup } from '../../../components/ui/RowGroup';
 import { Section } from '../../../components/ui/Section';
 import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { calculateTopsoilScore } from '../../../domain/layerScore';
-import { convertStructureForm, COUNT_NAMES, parseCount } from '../../../domain/structureForm';
+import { convertToStructureResult, COUNT_NAMES, parseCount } from '../../../domain/structureForm';
 import { getLayerEntryStep } from '../../../domain/structureSteps';
 import { useTranslator } from '../../../providers/translator';
 import { useSubtest } from '../subtestContext';
@@ -21,7 +21,7 @@ export function StructureSummaryStep({ onStepChange }) {
   const { t, formatFixed } = useTranslator();
   const { values } = useSubtest();
   const { saveResult } = useSubtestActions();
-  const { result, sessionChanges } = convertStructureForm(values);
+  const { result, sessionChanges } = convertToStructureResult(values);
   const topsoilScore = calculateTopsoilScore(result.layers);
   const hasInvalidCount = COUNT_NAMES.some((name) => parseCount(name, values[name]).errorCode);
   useAnnouncement(`${t('results.topsoilScore')} ${formatFixed(topsoilScore, 1)}`);

@@ -14,7 +14,7 @@ export function usePitPhotoPicker(onStored) {
   const [status, setStatus] = useState('idle');
   const [deniedSources, setDeniedSources] = useState({ camera: false, gallery: false });
 
-  async function fetchPhoto(source) {
+  async function pickAndStorePhoto(source) {
     const result = await (source === 'camera'
       ? photoPicker.takePhoto()
       : photoPicker.choosePhoto());
@@ -30,7 +30,7 @@ export function usePitPhotoPicker(onStored) {
     await updateValues({ isAwaitingPhoto: true });
     let photo = null;
     try {
-      photo = await fetchPhoto(source);
+      photo = await pickAndStorePhoto(source);
       setStatus('idle');
     } catch (error) {
       logError(error);

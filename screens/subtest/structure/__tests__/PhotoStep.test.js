@@ -14,7 +14,7 @@ async function openPhotoStep(pickerOverrides) {
 test('still offers the gallery when the camera is denied', async () => {
   const { user } = await openPhotoStep({ takePhoto: denyAccess });
   await user.pressButton('Take photo');
-  expect(screen.getByRole('alert')).toHaveTextContent(/may not use the camera/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/is not allowed to use the camera/);
 
   await user.pressButton('Choose from gallery');
 
@@ -43,7 +43,7 @@ test('stays on the step when the camera is cancelled', async () => {
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
 });
 
-test('says so when the photo cannot be stored', async () => {
+test('shows an error when the photo cannot be stored', async () => {
   const { user, services } = await openPhotoStep();
   services.images.encodeJpeg = () => Promise.reject(new Error('No space left'));
 

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { ScreenFooter } from '../../../../components/layout/ScreenFooter';
 import { Button } from '../../../../components/ui/Button';
@@ -7,6 +7,7 @@ import { fitPhotoSize } from '../../../../domain/photos';
 import { listSoilLayers } from '../../../../domain/structureForm';
 import { findFirstOpenStep } from '../../../../domain/structureSteps';
 import { useTranslator } from '../../../../providers/translator';
+import { spacing } from '../../../../theme/metrics';
 import { useSubtest } from '../../subtestContext';
 import { CanvasMessage } from './CanvasMessage';
 import { LineCanvas } from './LineCanvas';
@@ -14,6 +15,9 @@ import { LineDepthRow } from './LineDepthRow';
 import { LineToolbar } from './LineToolbar';
 import { NewLineRow } from './NewLineRow';
 import { useLineEditor } from './useLineEditor';
+
+// Android takes a drag from the screen's edge as its Back gesture.
+const EDGE_INSET = Platform.OS === 'android' ? spacing.xl : 0;
 
 export function LinesStep({ onStepChange }) {
   const { colors } = useTheme();
@@ -32,7 +36,11 @@ export function LinesStep({ onStepChange }) {
       <MeasuredView style={[styles.stage, { backgroundColor: colors.photoBackdrop }]}>
         {(bounds) => (
           <>
-            <LineCanvas photo={photo} editor={editor} size={fitPhotoSize(photo, bounds)} />
+            <LineCanvas
+              photo={photo}
+              editor={editor}
+              size={fitPhotoSize(photo, { ...bounds, width: bounds.width - 2 * EDGE_INSET })}
+            />
             <CanvasMessage editor={editor} />
           </>
         )}

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, State } from 'react-native-gesture-handler';
 import { normalizePoint, simplifyStroke } from '../../../../domain/lineGeometry';
 import { findHandleIndex, interpretTap, isDrag } from '../../../../domain/lineTouches';
 
@@ -39,11 +39,11 @@ export function useDrawingGesture({ editor, size }) {
   }
 
   // A finger that never moves does not activate the pan, but it is still finalised.
-  function endTouch() {
+  function endTouch({ state }) {
     const touch = touchRef.current;
     touchRef.current = null;
     setLivePoints(null);
-    if (!touch) return;
+    if (!touch || state === State.CANCELLED) return;
 
     if (!touch.isDragging && Keyboard.isVisible()) Keyboard.dismiss();
     else if (!touch.isDragging) applyTap(touch.start);
