@@ -203,7 +203,10 @@ export const GENERAL_QUESTIONS = [
     options: [
       {
         label: { sv: 'Jämn och säker', en: 'Even and reliable' },
-        description: { sv: 'Håller även blöta och torra år', en: 'Holds up in wet and dry years' },
+        description: {
+          sv: 'Står sig både blöta och torra år',
+          en: 'Holds up in wet and dry years',
+        },
       },
       {
         label: { sv: 'Varierar en del', en: 'Varies somewhat' },

@@ -135,7 +135,10 @@ export const GUIDANCE = {
     tools: [
       {
         icon: 'circle-double',
-        label: { sv: 'Ring eller rörbit, ca 15 cm vid', en: 'Ring or pipe, about 15 cm across' },
+        label: {
+          sv: 'Ring eller rörbit, ca 15 cm i diameter',
+          en: 'Ring or pipe, about 15 cm across',
+        },
       },
       { icon: 'hammer', label: { sv: 'Klubba och brädbit', en: 'Mallet and board' } },
       { icon: 'watering-can', label: { sv: 'Vattendunk', en: 'Can of water' } },
@@ -174,7 +177,7 @@ export const GUIDANCE = {
         key: 'pourWater',
         title: { sv: 'Häll i vattnet', en: 'Pour in the water' },
         body: {
-          sv: 'Klä ringen med plastfolie och häll i en uppmätt mängd vatten. I en ring på 15 cm motsvarar 450 ml ungefär 25 mm regn. Dra försiktigt bort folien och starta tidtagningen direkt.',
+          sv: 'Klä ringen med plastfolie och häll i en uppmätt mängd vatten. I en ring på 15 cm motsvarar 450 ml ungefär 25 mm regn. Dra försiktigt bort folien och starta klockan direkt.',
           en: 'Line the ring with cling film and pour in a measured amount of water. In a 15 cm ring, 450 ml equals about 25 mm of rain. Slide the film out gently and start the timer at once.',
         },
       },
@@ -182,7 +185,7 @@ export const GUIDANCE = {
         key: 'timeWater',
         title: { sv: 'Ta tiden', en: 'Time the water' },
         body: {
-          sv: 'Stoppa när vattnet är borta och ytan bara glänser. Är ytan ojämn stoppar du när halva har kommit fram. Klockan går även om du stänger appen, så du kan börja på nästa nivå under tiden.',
+          sv: 'Stoppa när vattnet är borta och ytan bara glänser. Är ytan ojämn stoppar du när halva ytan syns. Klockan går även om du stänger appen, så du kan börja på nästa nivå under tiden.',
           en: 'Stop when the water has gone and the surface just glistens. If the surface is uneven, stop when half of it shows. The timer keeps running if you close the app, so you can start on the next level meanwhile.',
         },
       },

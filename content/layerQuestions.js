@@ -56,7 +56,7 @@ export const LAYER_QUESTIONS = [
         },
       },
       {
-        label: { sv: 'Rötter tar stopp', en: 'Roots blocked' },
+        label: { sv: 'Rötter stoppas', en: 'Roots blocked' },
         description: {
           sv: 'Viker av åt sidan eller kommer inte in',
           en: 'They turn sideways or cannot get in',

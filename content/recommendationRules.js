@@ -114,7 +114,7 @@ export const RECOMMENDATION_RULES = [
     when: { question: 'roots', answer: 2, zones: ['topsoil'] },
     severity: 'serious',
     problem: 'compaction',
-    text: { sv: 'Rötterna tar stopp på %{range}', en: 'Roots blocked at %{range}' },
+    text: { sv: 'Rötterna stoppas på %{range}', en: 'Roots blocked at %{range}' },
     measureKeys: ['ley', 'lowerTyrePressure', 'tillWhenFriable'],
   },
   {
@@ -122,7 +122,7 @@ export const RECOMMENDATION_RULES = [
     when: { question: 'roots', answer: 2, zones: ['pan', 'subsoil'] },
     severity: 'serious',
     problem: 'compaction',
-    text: { sv: 'Rötterna tar stopp på %{range}', en: 'Roots blocked at %{range}' },
+    text: { sv: 'Rötterna stoppas på %{range}', en: 'Roots blocked at %{range}' },
     measureKeys: ['deepRootedCrops', 'reduceWheelLoad', 'ley'],
   },
   {

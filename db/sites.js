@@ -21,8 +21,8 @@ function selectSessionGroups(columns) {
 // One compact JSON value reaches JavaScript much faster than a thousand rows.
 const SELECT_GROUPS_BY_FIELD = `
   SELECT json_group_array(json_array(fields.id, name, json((
-    SELECT json_group_array(json_array(groupId, siteName, lat, lng, verdict) ORDER BY sortKey DESC)
-    FROM ${selectSessionGroups('sessions.id AS groupId, siteName, lat, lng, verdict')}
+    SELECT json_group_array(json_array(groupId, siteName, lat, lng, verdict, unknownCount) ORDER BY sortKey DESC)
+    FROM ${selectSessionGroups('sessions.id AS groupId, siteName, lat, lng, verdict, unknownCount')}
   )))) AS json
   FROM fields`;
 
@@ -38,7 +38,7 @@ export async function listSites(sql) {
   const [{ json }] = await sql.getAllAsync(SELECT_GROUPS_BY_FIELD);
   return JSON.parse(json).flatMap(([fieldId, fieldName, groups]) =>
     mergeIntoSites(
-      groups.map(([id, siteName, lat, lng, verdict]) => ({
+      groups.map(([id, siteName, lat, lng, verdict, unknownCount]) => ({
         id,
         fieldId,
         fieldName,
@@ -46,6 +46,7 @@ export async function listSites(sql) {
         lat,
         lng,
         verdict,
+        unknownCount,
       })),
     ),
   );

@@ -26,3 +26,7 @@ export function findMaximum(items, getValue) {
 export function toggleItem(items, item) {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
+
+export function insertItem(items, index, item) {
+  return [...items.slice(0, index), item, ...items.slice(index)];
+}

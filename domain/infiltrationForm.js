@@ -31,10 +31,9 @@ const { entries } = infiltrationLevelSchema;
 const depthSchema = createNumberInputSchema(parseDecimal, entries.depthCm);
 const diameterSchema = createNumberInputSchema(parseDecimal, entries.ringDiameterCm);
 const volumeSchema = createNumberInputSchema(parseInteger, entries.volumeMl);
-const timePartSchema = createOptionalNumberInputSchema(
-  parseInteger,
-  v.pipe(v.number(), v.minValue(0, 'outOfRange')),
-);
+const timePartSchema = v.pipe(v.number(), v.minValue(0, 'outOfRange'));
+const minutesSchema = createOptionalNumberInputSchema(parseDecimal, timePartSchema);
+const secondsSchema = createOptionalNumberInputSchema(parseInteger, timePartSchema);
 
 function splitSeconds(totalSeconds) {
   return {
@@ -51,7 +50,7 @@ export function createFirstLevelForm({ id, ringSetup, decimalSeparator }) {
     id,
     depthCm: '0',
     ringDiameterCm: formatNumberInput(ringDiameterCm, decimalSeparator),
-    volumeMl: formatNumberInput(volumeMl, decimalSeparator),
+    volumeMl: formatNumberInput(Math.round(volumeMl), decimalSeparator),
     ...NO_TIME,
   };
 }
@@ -64,7 +63,7 @@ export function createNextLevelForm(id, previousForm) {
 export function convertToLevelForm(level, decimalSeparator) {
   return {
     ...createFirstLevelForm({ id: level.id, ringSetup: level, decimalSeparator }),
-    ...splitSeconds(level.seconds),
+    ...splitSeconds(Math.round(level.seconds)),
     depthCm: formatNumberInput(level.depthCm, decimalSeparator),
     isStillStanding: level.remainingWaterMm !== null,
     remainingWaterMm: formatNumberInput(level.remainingWaterMm, decimalSeparator),
@@ -92,16 +91,13 @@ export function undoStop(form) {
 }
 
 function parseTime(form) {
-  const [minutes, seconds] = [form.minutes, form.seconds].map((text) =>
-    parseInput(timePartSchema, text),
-  );
-  if (minutes.errorCode) return minutes;
+  const minutes = parseInput(minutesSchema, form.minutes);
+  const seconds = parseInput(secondsSchema, form.seconds);
+  if (minutes.errorCode) return { errorCode: 'invalidMinutes' };
   if (seconds.errorCode) return seconds;
   if (minutes.value === null && seconds.value === null) return { errorCode: 'required' };
-  return parseInput(
-    entries.seconds,
-    (minutes.value ?? 0) * SECONDS_PER_MINUTE + (seconds.value ?? 0),
-  );
+  const totalSeconds = Math.round((minutes.value ?? 0) * SECONDS_PER_MINUTE) + (seconds.value ?? 0);
+  return parseInput(entries.seconds, totalSeconds);
 }
 
 function parseRemainingWater(form, pouredDepthMm) {

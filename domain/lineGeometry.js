@@ -1,5 +1,6 @@
 // Points are normalised to 0–1. Distances are in the unit of the displayed photo's `size`.
 import simplify from 'simplify-js';
+import { insertItem } from './collections';
 import { MAX_LINE_POINT_COUNT } from './limits';
 import { clampValue } from './math';
 
@@ -41,6 +42,5 @@ export function calculateVerticalDistance(point, points, size) {
 /** Inserts `point` before the first point to its right. */
 export function insertPoint(points, point) {
   const index = points.findIndex((other) => other.x > point.x);
-  if (index === -1) return [...points, point];
-  return [...points.slice(0, index), point, ...points.slice(index)];
+  return insertItem(points, index === -1 ? points.length : index, point);
 }

@@ -18,14 +18,10 @@ export function describeAccuracy(accuracyM, translator) {
   return accuracyM ? `±${describeDistance(Math.ceil(accuracyM), translator)}` : null;
 }
 
-export function describeVerdict(verdict, { t }) {
-  return t(verdict ? `results.verdicts.${verdict}` : 'results.noVerdict');
-}
-
-export function describeCluster({ sites, verdict }, translator) {
-  const verdictText = describeVerdict(verdict, translator);
+export function describeCluster({ sites, verdict }, { t, formatVerdict }) {
   if (sites.length > 1) {
-    return translator.t('map.cluster', { siteCount: sites.length, verdict: verdictText });
+    return t('map.cluster', { siteCount: sites.length, verdict: formatVerdict({ verdict }) });
   }
-  return [sites[0].fieldName, sites[0].siteName, verdictText].filter(Boolean).join(', ');
+  const [site] = sites;
+  return [site.fieldName, site.siteName, formatVerdict(site)].filter(Boolean).join(', ');
 }

@@ -10,8 +10,8 @@ function getSearchKey(measure, group, language) {
 }
 
 /** Returns `{ group, measures }` for each group with a match. `groupKey` null searches all. */
-export function searchMeasures({ query, groupKey, language }) {
-  const matchesQuery = createSearchPredicate(query);
+export function searchMeasures({ searchText, groupKey, language }) {
+  const matchesQuery = createSearchPredicate(searchText);
   return MEASURE_GROUPS.filter((group) => groupKey === null || group.key === groupKey)
     .map((group) => ({
       group,

@@ -1,18 +1,24 @@
 import { getLocalDate } from './dates';
 import { recommendMeasures } from './recommendations';
-import { hasAnyResult } from './subtests';
+import { collectLatestResults, hasAnyResult } from './subtests';
 
 /**
- * Recommends measures from the latest of `sessions` (newest first) that has a result, leaving out
- * those that are planned or have been done since that test.
+ * Recommends measures from the latest result of each subtest in `sessions` (newest first), leaving
+ * out those that are planned or have been done since the latest test.
  */
 export function recommendNextMeasures({ field, sessions, actionItems }) {
-  const session = sessions.find(hasAnyResult);
-  if (!session) return [];
+  const latestSession = sessions.find(hasAnyResult);
+  if (!latestSession) return [];
 
   const excludedMeasureKeys = actionItems
-    .filter((item) => !item.done || (item.doneAt && getLocalDate(item.doneAt) >= session.date))
+    .filter(
+      (item) => !item.done || (item.doneAt && getLocalDate(item.doneAt) >= latestSession.date),
+    )
     .map((item) => item.measureKey)
     .filter(Boolean);
-  return recommendMeasures({ session, soilType: field.soilType, excludedMeasureKeys });
+  return recommendMeasures({
+    session: collectLatestResults(sessions),
+    soilType: field.soilType,
+    excludedMeasureKeys,
+  });
 }

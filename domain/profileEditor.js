@@ -1,5 +1,6 @@
 // The layer editor's state is `{ lines, layers }`. `lines` are `{ id, points, depthText }`, sorted
 // down the photo. `layers` has one `{ answers }` above each line and one below the last.
+import { insertItem } from './collections';
 import { calculateMeanY } from './layers';
 import { parseDecimal } from './numberInput';
 import { createNumberInputSchema, parseInput } from './schemas/inputs';
@@ -20,15 +21,7 @@ function isSurfaceLine(line) {
   return parseDepth(line.depthText).value === 0;
 }
 
-function insertAt(items, index, item) {
-  return [...items.slice(0, index), item, ...items.slice(index)];
-}
-
-function removeAt(items, removedIndex) {
-  return items.filter((_, index) => index !== removedIndex);
-}
-
-function sortDownThePhoto(lines) {
+function sortLinesByMeanY(lines) {
   return [...lines].sort(
     (first, second) => calculateMeanY(first.points) - calculateMeanY(second.points),
   );
@@ -38,19 +31,28 @@ function updateLine(lines, id, changes) {
   return lines.map((line) => (line.id === id ? { ...line, ...changes } : line));
 }
 
-/** There is no soil above a line at 0 cm, so answers left there belong to the layer below it. */
-function moveAnswersBelowSurface(profile) {
+/**
+ * There is no soil above a line at 0 cm, so answers left there move to the layer below it. They
+ * move back if the depth changes again, because "0" also occurs while another depth is typed.
+ */
+function reconcileSurfaceLayer(profile) {
   const [above, below, ...deeper] = profile.layers;
-  if (!isSurfaceLine(profile.lines[0]) || Object.keys(below.answers).length > 0) return profile;
-  return { ...profile, layers: [UNANSWERED_LAYER, above, ...deeper] };
+  const isAtSurface = isSurfaceLine(profile.lines[0]);
+  if (isAtSurface && Object.keys(below.answers).length === 0) {
+    return { ...profile, layers: [UNANSWERED_LAYER, { ...above, isMoved: true }, ...deeper] };
+  }
+  if (!isAtSurface && below.isMoved) {
+    return { ...profile, layers: [{ answers: below.answers }, UNANSWERED_LAYER, ...deeper] };
+  }
+  return profile;
 }
 
 /** The split layer's answers stay on its upper part. */
 function addLine({ lines, layers }, { id, points, depthText = '' }) {
   const line = { id, points, depthText };
-  const newLines = sortDownThePhoto([...lines, line]);
-  const newLayers = insertAt(layers, newLines.indexOf(line) + 1, UNANSWERED_LAYER);
-  return moveAnswersBelowSurface({ lines: newLines, layers: newLayers });
+  const newLines = sortLinesByMeanY([...lines, line]);
+  const newLayers = insertItem(layers, newLines.indexOf(line) + 1, UNANSWERED_LAYER);
+  return reconcileSurfaceLayer({ lines: newLines, layers: newLayers });
 }
 
 /** Adds a horizontal line midway between the lines above and below its depth. */
@@ -66,11 +68,11 @@ function addLineAtDepth(profile, { id, depthText }) {
 }
 
 function moveLine(profile, { id, points }) {
-  return { ...profile, lines: sortDownThePhoto(updateLine(profile.lines, id, { points })) };
+  return { ...profile, lines: sortLinesByMeanY(updateLine(profile.lines, id, { points })) };
 }
 
 function setDepth(profile, { id, depthText }) {
-  return moveAnswersBelowSurface({
+  return reconcileSurfaceLayer({
     ...profile,
     lines: updateLine(profile.lines, id, { depthText }),
   });
@@ -79,8 +81,11 @@ function setDepth(profile, { id, depthText }) {
 /** The merged layer keeps the upper layer's answers, unless there was no soil above the line. */
 function removeLine({ lines, layers }, { id }) {
   const index = lines.findIndex((line) => line.id === id);
-  const layerIndex = index === 0 && isSurfaceLine(lines[0]) ? 0 : index + 1;
-  return { lines: removeAt(lines, index), layers: removeAt(layers, layerIndex) };
+  const { answers } = layers[index === 0 && isSurfaceLine(lines[0]) ? 1 : index];
+  return {
+    lines: lines.filter((line) => line.id !== id),
+    layers: [...layers.slice(0, index), { answers }, ...layers.slice(index + 2)],
+  };
 }
 
 function clearLines(profile) {

@@ -46,7 +46,7 @@ function interleaveByProblem(matches) {
 }
 
 /** Takes one measure per match, round-robin, until the limit is reached or none is applicable. */
-function selectMeasures(matches, field, excludedMeasureKeys) {
+function selectMeasures(matches, conditions, excludedMeasureKeys) {
   const queue = [...matches];
   const plannedKeys = [...excludedMeasureKeys];
   const recommendations = [];
@@ -54,7 +54,7 @@ function selectMeasures(matches, field, excludedMeasureKeys) {
   while (queue.length > 0 && recommendations.length < MAX_RECOMMENDATION_COUNT) {
     const match = queue.shift();
     const { rule, finding } = match;
-    const measureKey = rule.measureKeys.find((key) => isApplicable(key, field, plannedKeys));
+    const measureKey = rule.measureKeys.find((key) => isApplicable(key, conditions, plannedKeys));
     if (!measureKey) continue;
 
     recommendations.push({ measureKey, finding, isMaintenance: rule.severity === 'none' });

@@ -73,6 +73,7 @@ export function mergeIntoSites(sessionGroups) {
       site.groupIds.push(group.id);
       site.siteName ??= group.siteName;
       site.verdict ??= group.verdict;
+      site.unknownCount ??= group.unknownCount;
     } else {
       sites.push({ ...group, groupIds: [group.id] });
     }

@@ -107,7 +107,7 @@ export function parseCount(name, text) {
 }
 
 /** Converts complete form values to the `result` and `sessionChanges` that are saved. */
-export function convertStructureForm(values) {
+export function convertToStructureResult(values) {
   const counts = COUNT_NAMES.map((name) => [name, parseCount(name, values[name]).value]);
   return {
     result: {

@@ -15,3 +15,9 @@ export function findNextSubtest(openSubtests, subtest) {
 export function hasAnyResult(session) {
   return SUBTESTS.some((subtest) => session[subtest] !== null);
 }
+
+/** Returns the latest result, or null, of each subtest in `sessions` (newest first). */
+export function collectLatestResults(sessions) {
+  const findResult = (subtest) => sessions.find((session) => session[subtest])?.[subtest] ?? null;
+  return Object.fromEntries(SUBTESTS.map((subtest) => [subtest, findResult(subtest)]));
+}

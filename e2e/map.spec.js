@@ -22,7 +22,7 @@ test('check 6: denied location offers a manual pin, and a session without one is
   flows,
 }) => {
   await openNewSession({ driver, flows }, 'location=denied');
-  await expect(driver.findText('Spadtag may not use your location.')).toBeVisible();
+  await expect(driver.findText('Spadtag is not allowed to use your location.')).toBeVisible();
   await expect(driver.findControl('button', 'Place pin')).toBeVisible();
 
   await startTestAndOpenMap(driver);

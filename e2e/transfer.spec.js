@@ -28,7 +28,7 @@ async function exportField(driver, name) {
   await driver.tapButton('Export');
   const { text } = await driver.downloadSharedFile();
   await driver.tapButton('Close');
-  await driver.tapButton('Done');
+  await driver.tapButton('I have saved it');
   return text;
 }
 
@@ -75,6 +75,6 @@ test('check 10: a repeated import reports all records as skipped', async ({ driv
   await pickFile(driver, 'Import a file', buildSampleText());
 
   await expect(page.getByText('All records are skipped as duplicates.')).toBeVisible();
-  await expect(page.getByTestId('skippedCount')).toContainText('1 field · 2 tests · 2 actions');
+  await expect(page.getByTestId('skippedCount')).toContainText('1 field · 2 tests · 2 measures');
   await expect(page.getByTestId('newCount')).toHaveText(/New0$/);
 });

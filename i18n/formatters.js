@@ -13,6 +13,10 @@ export function joinTransition(texts) {
   return [...new Set(texts)].join(' → ');
 }
 
+export function formatTotalScore({ totalScore, maxScore }) {
+  return `${totalScore}/${maxScore}`;
+}
+
 /** Formats seconds as 12:48, or as 1:02:03 from one hour. */
 export function formatDuration(totalSeconds) {
   const hours = Math.floor(totalSeconds / 3600);
@@ -50,6 +54,16 @@ export function createFormatters(language, t) {
         crop,
         soilType && t(`fields.soilTypes.${soilType}`),
       ),
+
+    /** A topsoil score gets the word of the nearest whole score. */
+    formatScoreWord: (score) => t(`results.layerScores.${Math.round(score)}`),
+
+    formatVerdict({ verdict, unknownCount }) {
+      const word = t(verdict ? `results.verdicts.${verdict}` : 'results.noVerdict');
+      return unknownCount > 0
+        ? `${word} (${t('results.unknownCount', { count: unknownCount })})`
+        : word;
+    },
 
     formatActionCounts(actionItems) {
       const doneCount = actionItems.filter((item) => item.done).length;

@@ -6,7 +6,6 @@ export function createQueryClient(logError) {
     defaultOptions: {
       // The database is local and only this app writes to it: data is current until a write.
       queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
-      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }

@@ -3,6 +3,7 @@ import { describeAnswer } from '../domain/descriptions';
 import { classifyInfiltrationRate, RATE_CLASS_TONES } from '../domain/infiltration';
 import { getLayerScoreTone, MAX_LAYER_SCORE } from '../domain/layerScore';
 import { getAnswerTone } from '../domain/verdict';
+import { formatTotalScore } from '../i18n/formatters';
 
 export const EMPTY_CELL = { text: '–' };
 
@@ -17,16 +18,16 @@ export function buildAnswerBadge(question, answer, translator) {
 
 export function buildVerdictCell({ totalScore, maxScore, verdict, unknownCount }, { t }) {
   return {
-    value: `${totalScore}/${maxScore}`,
+    value: formatTotalScore({ totalScore, maxScore }),
     badge: buildBadge(verdict, t(`results.verdicts.${verdict}`)),
     remark: unknownCount > 0 && t('results.unknownCount', { count: unknownCount }),
   };
 }
 
-export function buildLayerScoreCell(score, { t }) {
+export function buildLayerScoreCell(score, { formatScoreWord }) {
   return {
     value: `${score}/${MAX_LAYER_SCORE}`,
-    badge: buildBadge(getLayerScoreTone(score), t(`results.layerScores.${Math.round(score)}`)),
+    badge: buildBadge(getLayerScoreTone(score), formatScoreWord(score)),
   };
 }
 

@@ -87,6 +87,5 @@ export const TONES = {
   good: { content: 'good', container: 'goodContainer' },
   watch: { content: 'watch', container: 'watchContainer' },
   problem: { content: 'problem', container: 'problemContainer' },
-  info: { content: 'secondary', container: 'secondaryContainer' },
   neutral: { content: 'onSurfaceVariant', container: 'surfaceVariant' },
 };

@@ -115,7 +115,7 @@ export const CROP_ROTATION_MEASURES = [
     title: { sv: 'Variera växtföljden', en: 'Vary the rotation' },
     summary: { sv: 'Olika rötter och friskare grödor', en: 'Different roots and healthier crops' },
     body: {
-      sv: 'Växla mellan höstsått och vårsått, och bryt av vete och korn med havre, baljväxter, oljeväxter eller vall. Lägg sent skördade grödor på de skiften som bär bäst.',
+      sv: 'Växla mellan höstsått och vårsått, och varva vete och korn med havre, baljväxter, oljeväxter eller vall. Lägg sent skördade grödor på de skiften som bär bäst.',
       en: 'Alternate autumn and spring sowing, and break up wheat and barley with oats, pulses, oilseeds or a ley. Put late-harvested crops on the fields that carry traffic best.',
     },
     why: {

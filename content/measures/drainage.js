@@ -87,7 +87,7 @@ export const DRAINAGE_MEASURES = [
     summary: { sv: 'När underhåll inte räcker', en: 'For when maintenance is not enough' },
     body: {
       sv: 'Låt en dräneringsrådgivare väga av skiftet och göra en plan. Dikesavstånd, djup och filter ska passa jordarten och fallet. Ibland räcker det med några nya ledningar i de blötaste delarna.',
-      en: 'Have a drainage adviser survey the field and draw up a plan. Spacing, depth and backfill must suit the soil and the fall. Sometimes a few new pipes in the wettest parts are enough.',
+      en: 'Have a drainage advisor survey the field and draw up a plan. Spacing, depth and backfill must suit the soil and the fall. Sometimes a few new pipes in the wettest parts are enough.',
     },
     why: {
       sv: 'Väldränerad jord torkar upp tidigare, bär bättre och ger djupare rötter. Ett bra system håller i 30–50 år eller mer.',

@@ -162,7 +162,7 @@ export const TILLAGE_MEASURES = [
     },
     body: {
       sv: 'Sprid strukturkalk och bruka in den inom ett dygn, minst två gånger i olika riktningar. Råden om giva går från omkring 5 ton per hektar på mellanlera till 7–8 ton på styvare lera. Stäm av produkt och giva med din rådgivare.',
-      en: 'Spread structure lime and mix it in within a day, at least twice and in different directions. Advised rates run from about 5 tonnes per hectare on medium clay to 7–8 tonnes on heavier clay. Check the product and rate with your adviser.',
+      en: 'Spread structure lime and mix it in within a day, at least twice and in different directions. Advised rates run from about 5 tonnes per hectare on medium clay to 7–8 tonnes on heavier clay. Check the product and rate with your advisor.',
     },
     why: {
       sv: 'Kalken reagerar med lerpartiklarna och ger aggregat som tål väta bättre. Jorden slammar mindre och går lättare att bruka.',
@@ -177,7 +177,7 @@ export const TILLAGE_MEASURES = [
       en: 'May show by the next spring, but the effect differs between soils.',
     },
     caution: {
-      sv: 'Bara på väldränerad jord med minst 15 % ler. Bränd och släckt kalk är inte tillåten i ekologisk odling.',
+      sv: 'Bara på väldränerad jord med minst 15 % ler. Bränd och släckt kalk är inte tillåtna i ekologisk odling.',
       en: 'Only for well-drained soil with at least 15% clay. Burnt and slaked lime are not allowed in Swedish organic farming.',
     },
   },

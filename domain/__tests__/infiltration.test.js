@@ -56,7 +56,7 @@ describe('with replicates', () => {
     { depthCm: 0, rateMmPerH: 21 },
   ];
 
-  test('each depth has their mean rate', () => {
+  test('each depth has the mean rate of its replicates', () => {
     expect(averageLevelsByDepth(levels)).toEqual([
       { depthCm: 0, rateMmPerH: 12.5, replicateCount: 2 },
       { depthCm: 25, rateMmPerH: 8, replicateCount: 1 },

@@ -47,6 +47,10 @@ test('adds minutes and seconds', () => {
   expect(validateLevelForm(buildForm({ minutes: '12', seconds: '48' })).level.seconds).toBe(768);
 });
 
+test('accepts decimal minutes', () => {
+  expect(validateLevelForm(buildForm({ minutes: '2,5', seconds: '' })).level.seconds).toBe(150);
+});
+
 test('refuses more water left than was poured', () => {
   const form = buildForm({ isStillStanding: true, remainingWaterMm: '25,5' });
 

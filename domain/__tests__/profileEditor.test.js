@@ -64,6 +64,13 @@ test('removing a line at 0 cm keeps the answers of the layer below it', () => {
   expect(reduceProfile(profile, { type: 'removeLine', id: 'surface' })).toEqual(PROFILE);
 });
 
+test('passing through 0 while typing a depth moves no answers', () => {
+  const profile = { lines: [PROFILE.lines[0]], layers: [PROFILE.layers[2], { answers: {} }] };
+  const actions = ['0', '30'].map((depthText) => ({ type: 'setDepth', id: 'upper', depthText }));
+
+  expect(getAnswersByDepth(actions.reduce(reduceProfile, profile))).toEqual({ 0: 2, 30: null });
+});
+
 test('lines drawn from the bottom up are ordered down the photo', () => {
   const actions = [...PROFILE.lines].reverse().map((line) => ({ type: 'addLine', ...line }));
 

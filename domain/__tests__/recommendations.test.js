@@ -144,7 +144,7 @@ describe('findings', () => {
       measureKey: 'deepRootedCrops',
       isMaintenance: false,
       finding: {
-        text: { sv: 'Rötterna tar stopp på %{range}', en: 'Roots blocked at %{range}' },
+        text: { sv: 'Rötterna stoppas på %{range}', en: 'Roots blocked at %{range}' },
         layer: { topCm: 25, bottomCm: 40 },
       },
     });

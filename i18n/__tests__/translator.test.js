@@ -42,6 +42,12 @@ test.each([
   ['formatRate', 0, '<0.1', '<0,1'],
   ['formatArea', 1250.5, '1250.5 ha', '1250,5 ha'],
   ['formatDate', '2026-10-09', '9 Oct 2026', '9 okt 2026'],
+  [
+    'formatVerdict',
+    { verdict: 'good', unknownCount: 10 },
+    'Good (10 unknown)',
+    'Bra (10 ”vet inte”)',
+  ],
   ['formatLevelDepth', 0, 'Surface', 'Markytan'],
   ['formatLayerRange', { topCm: 22.5, bottomCm: 40 }, '22.5–40 cm', '22,5–40 cm'],
   ['formatLayerRange', { topCm: 40, bottomCm: null }, '40+ cm', '40+ cm'],

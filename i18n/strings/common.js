@@ -1,7 +1,6 @@
 export const common = {
   en: {
     appName: 'Spadtag',
-    add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
     clearSearch: 'Clear search',
@@ -30,7 +29,6 @@ export const common = {
   },
   sv: {
     appName: 'Spadtag',
-    add: 'Lägg till',
     back: 'Tillbaka',
     cancel: 'Avbryt',
     clearSearch: 'Rensa sökningen',
@@ -50,7 +48,7 @@ export const common = {
     undo: 'Ångra',
     zoomIn: 'Zooma in',
     zoomOut: 'Zooma ut',
-    discardTitle: 'Slänga ändringarna?',
+    discardTitle: 'Vill du slänga ändringarna?',
     discardMessage: 'Det du har fyllt i här är inte sparat.',
     discard: 'Släng',
     keepEditing: 'Fortsätt fylla i',

@@ -19,10 +19,9 @@ export const compare = {
         'The season differed (%{earlier}, then %{later}). Roots, cracks and moisture change over the year.',
     },
     knownOnly:
-      'Judged on the %{known} of %{total} questions known both times: %{earlier} → %{later}',
+      'Based on questions answered both times (%{known} of %{total}): %{earlier} → %{later}',
     noneKnown: 'No question was known both times, so there is nothing to judge.',
     layers: 'Layers · 1 is best',
-    layerPairs: 'Layer by layer',
     photos: 'Photos',
     notMeasured: 'not measured',
     valueChange: 'from %{earlier} to %{later}',
@@ -53,10 +52,9 @@ export const compare = {
         'Årstiden var olika (%{earlier}, sedan %{later}). Rötter, sprickor och fukt ändras under året.',
     },
     knownOnly:
-      'Bedömt på de %{known} av %{total} frågor som har svar båda gångerna: %{earlier} → %{later}',
+      'Bedömt på frågor med svar båda gångerna (%{known} av %{total}): %{earlier} → %{later}',
     noneKnown: 'Ingen fråga har svar båda gångerna, så det går inte att bedöma.',
     layers: 'Skikt · 1 är bäst',
-    layerPairs: 'Skikt för skikt',
     photos: 'Foton',
     notMeasured: 'inte mätt',
     valueChange: 'från %{earlier} till %{later}',

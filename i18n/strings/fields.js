@@ -43,7 +43,7 @@ export const fields = {
     noMatchMessage: 'Kontrollera stavningen, eller sök på en gård eller en gröda.',
     showAll: 'Visa alla skiften',
     sort: 'Sortera skiften',
-    sortOrders: { name: 'Namn', worstFirst: 'Sämst först', oldestTest: 'Längst sedan test' },
+    sortOrders: { name: 'Namn', worstFirst: 'Sämst först', oldestTest: 'Äldsta test först' },
     allFarms: 'Alla gårdar',
     newTitle: 'Nytt skifte',
     edit: 'Ändra skifte',

@@ -3,7 +3,7 @@ export const location = {
     title: 'Location',
     statuses: {
       searching: 'Searching. You can start now.',
-      denied: 'Spadtag may not use your location.',
+      denied: 'Spadtag is not allowed to use your location.',
       disabled: 'Location is switched off on this phone.',
       approximate: 'The phone gives only an approximate location.',
       timeout: 'The GPS found no position in time.',
@@ -50,7 +50,7 @@ export const location = {
       timeout: 'GPS:en hann inte hitta någon position.',
       failed: 'Telefonen kunde inte ge någon position.',
     },
-    sources: { gps: 'Från GPS', manual: 'Utsatt för hand', none: 'Testet visas inte på kartan.' },
+    sources: { gps: 'Från GPS', manual: 'Placerad för hand', none: 'Testet visas inte på kartan.' },
     sameSite: 'Samma provplats som %{date}',
     lateFailure: '%{reason} Du kan sätta ut en nål från resultatet.',
     useGps: 'Använd GPS',

@@ -43,7 +43,7 @@ export const measures = {
       body: 'Så gör du',
       why: 'Därför hjälper det',
       when: 'När',
-      effectTime: 'Så snart märks det',
+      effectTime: 'När märks det?',
       caution: 'Då ska du avstå',
     },
     addToField: 'Lägg till på ett skifte',

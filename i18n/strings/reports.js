@@ -96,7 +96,7 @@ export const reports = {
       fields: 'Skifte %{number} av %{total}',
       printing: 'Sätter ihop sidorna',
       mail: 'Skriv klart mejlet i din e-postapp.',
-      share: 'Välj vart den ska skickas eller sparas.',
+      share: 'Välj hur du vill skicka eller spara den.',
       noMailApp: 'Telefonen har ingen e-postapp inställd. Välj ett annat sätt att skicka den.',
     },
     failedTitle: 'Rapporten gick inte att dela',

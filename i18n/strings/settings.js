@@ -65,7 +65,7 @@ export const settings = {
     topics: {
       basis: {
         title: 'Det här bygger testet på',
-        body: 'De tre deltesten följer fälttestet från Sveriges lantbruksuniversitet. Frågorna om skikten bygger på metoderna VESS och SubVESS, och infiltrationsklasserna på det amerikanska jordbruksdepartementets.',
+        body: 'De tre deltesterna följer fälttestet från Sveriges lantbruksuniversitet. Frågorna om skikten bygger på metoderna VESS och SubVESS, och infiltrationsklasserna på det amerikanska jordbruksdepartementets.',
       },
       scales: {
         title: 'Så läser du siffrorna',

@@ -14,11 +14,12 @@ export const structure = {
     replaceNote: 'If you replace the photo, your lines and answers are kept.',
     preparingPhoto: 'Preparing the photo',
     cameraDenied:
-      'Spadtag may not use the camera. Choose a photo, or allow the camera in Settings.',
-    galleryDenied: 'Spadtag may not open your photos. Take a photo, or allow it in Settings.',
+      'Spadtag is not allowed to use the camera. Choose a photo, or allow the camera in Settings.',
+    galleryDenied:
+      'Spadtag is not allowed to open your photos. Take a photo, or allow it in Settings.',
     bothDeniedTitle: 'This test needs a photo',
     bothDeniedMessage:
-      'Spadtag may use neither the camera nor your photos. Allow one of them in the phone’s Settings to continue.',
+      'Spadtag is not allowed to use the camera or your photos. Allow one of them in the phone’s Settings to continue.',
     photoFailed:
       'The photo could not be saved. Check that the phone has free storage, or use another photo.',
     canvas: 'Drawing area',
@@ -35,7 +36,7 @@ export const structure = {
     clear: 'Clear',
     missingDepth: 'Enter the depth of line %{number}',
     invalidDepth: 'Line %{number}: %{message}',
-    addHint: 'Press the tick to add the line',
+    addHint: 'Tap the tick to add the line',
     noLayers: 'No visible layers',
     describeLayers: { one: 'Describe %{count} layer', other: 'Describe %{count} layers' },
     layers: 'Layers',

@@ -23,7 +23,7 @@ export const transfer = {
       sessions: { one: '%{count} test', other: '%{count} tests' },
       subtests: { one: '%{count} subtest', other: '%{count} subtests' },
       photos: { one: '%{count} photo', other: '%{count} photos' },
-      actionItems: { one: '%{count} action', other: '%{count} actions' },
+      actionItems: { one: '%{count} measure', other: '%{count} measures' },
     },
     inFile: 'In the file',
     keepOpen: 'Keep the app open. With many photos this can take a few minutes.',
@@ -49,6 +49,7 @@ export const transfer = {
         '%{count} photos are missing or damaged on this phone. Their lines and answers are in the file.',
     },
     shareAgain: 'Save or send',
+    confirmSaved: 'I have saved it',
 
     chooseTitle: 'Choose a Spadtag file',
     chooseMessage:
@@ -124,6 +125,7 @@ export const transfer = {
         '%{count} foton saknas eller är skadade i telefonen. Linjerna och svaren finns i filen.',
     },
     shareAgain: 'Spara eller skicka',
+    confirmSaved: 'Jag har sparat filen',
 
     chooseTitle: 'Välj en fil från Spadtag',
     chooseMessage: 'Namnet börjar med ”spadtag”. Du ser vad den innehåller innan något läggs till.',
@@ -141,7 +143,7 @@ export const transfer = {
     useNewer: 'Använd den nyare versionen',
     useNewerHint: 'Ersätter också det som är nyare i filen',
     testOn: 'Test %{date}',
-    versionTimes: 'Filen: %{fileTime}\nMin: %{storedTime}',
+    versionTimes: 'Filen: %{fileTime}\nTelefonen: %{storedTime}',
     renameReason: 'Ett annat skifte heter redan %{name}',
     import: 'Importera',
     importing: 'Importerar',

@@ -105,11 +105,11 @@ export const transferErrors = {
     properties: {
       answer: 'Svar',
       earthwormCount: 'Daggmaskar',
-      location: 'Position',
+      location: 'Plats',
       points: 'Linjens form',
       question: 'Fråga',
       size: 'Storlek',
-      spadeTreadCount: 'Tramp på spaden',
+      spadeTreadCount: 'Antal spadtramp',
       text: 'Text',
       timestamp: 'Datum och tid',
     },

@@ -12,6 +12,7 @@ export const validation = {
     notANumber: 'Enter a number, %{range}',
     notAnInteger: 'Enter a whole number, %{range}',
     ambiguous: 'This can be read in two ways. Write %{whole} or %{decimal}',
+    invalidMinutes: 'Enter a number, 0–1440 min',
     depthOrder: 'Must be deeper than the line above it in the photo',
     depthInUse: 'There is already a line at this depth',
   },
@@ -27,7 +28,8 @@ export const validation = {
     notANumber: 'Ange ett tal, %{range}',
     notAnInteger: 'Ange ett heltal, %{range}',
     ambiguous: 'Talet kan läsas på två sätt. Skriv %{whole} eller %{decimal}',
-    depthOrder: 'Måste vara djupare än linjen ovanför i bilden',
+    invalidMinutes: 'Ange ett tal, 0–1440 min',
+    depthOrder: 'Måste vara djupare än linjen ovanför på fotot',
     depthInUse: 'Det finns redan en linje på det djupet',
   },
 };

@@ -100,7 +100,7 @@ test('judges the change on the questions known both times', async () => {
   ];
 
   expect(await renderText({ sessions })).toContain(
-    '5 unknown Worse Judged on the 5 of 10 questions known both times: 0 → 1',
+    '5 unknown Worse Based on questions answered both times (5 of 10): 0 → 1',
   );
 });
 

@@ -2,26 +2,28 @@ import Mustache from 'mustache';
 import { GENERAL_QUESTIONS } from '../../content/generalQuestions';
 import { listSessionFacts } from '../../domain/descriptions';
 import { averageLevelsByDepth } from '../../domain/infiltration';
+import { describeAccuracy, describeCoordinates } from '../../domain/locationDescriptions';
 import { hasLocation } from '../../domain/sites';
 import { formatDuration, joinDetails } from '../../i18n/formatters';
 import { renderChapter, renderColumns, renderSection, renderTable } from '../html/blocks';
 import { buildAnswerBadge, buildRateCell, buildVerdictCell, EMPTY_CELL } from '../resultCells';
 import { renderProfile } from './profile';
 
-const COORDINATE_DIGIT_COUNT = 5;
 const ANSWER_COLUMNS = [{ widthPx: 150 }, {}];
 
 const FACTS_TEMPLATE = `<dl class="facts">
 {{#facts}}<div><dt class="description">{{label}}</dt> <dd><strong>{{value}}</strong></dd></div>{{/facts}}
 </dl>`;
 
-/** Coordinates have decimal points in both languages, so that they can be pasted into a map. */
-function buildLocationFact({ lat, lng, locationSource, locationAccuracyM }, { t }) {
-  const accuracy = locationAccuracyM !== null && `±${Math.round(locationAccuracyM)} m`;
-  const source = locationSource === 'manual' ? t('reports.placedByHand') : accuracy;
+function buildLocationFact(session, translator) {
+  const { t } = translator;
+  const source =
+    session.locationSource === 'manual'
+      ? t('reports.placedByHand')
+      : describeAccuracy(session.locationAccuracyM, translator);
   return {
     label: joinDetails(t('reports.coordinates'), source),
-    value: [lat, lng].map((degrees) => degrees.toFixed(COORDINATE_DIGIT_COUNT)).join(', '),
+    value: describeCoordinates(session),
   };
 }
 

@@ -2,6 +2,7 @@ import { findMeasure } from '../../content/measures';
 import { listOpenMeasureKeys } from '../../domain/actionItems';
 import { describeFinding } from '../../domain/descriptions';
 import { recommendMeasures } from '../../domain/recommendations';
+import { collectLatestResults } from '../../domain/subtests';
 import { renderCards, renderChapter, renderSection, renderTable } from '../html/blocks';
 import { listKeyFigureCells, listKeyFigureColumns, listLatestFigureCells } from '../keyFigures';
 
@@ -17,8 +18,8 @@ export function renderLatestResults({ sessions, newerSessionCount }, translator)
 }
 
 export function renderRecommendations({ field, sessions, actionItems }, translator) {
-  const [session] = sessions;
-  const { t, localizeText, formatDate } = translator;
+  const session = collectLatestResults(sessions);
+  const { t, localizeText } = translator;
   const recommendations = recommendMeasures({ session, soilType: field.soilType });
   if (recommendations.length === 0) return null;
 
@@ -40,7 +41,6 @@ export function renderRecommendations({ field, sessions, actionItems }, translat
     heading: t(
       recommendations[0].isMaintenance ? 'actions.maintenance' : 'actions.recommendations',
     ),
-    suffix: t('reports.fromTest', { date: formatDate(session.date) }),
     html: renderTable(columns, rows),
   });
 }

@@ -58,7 +58,7 @@ export function useActionEditor({ field, item }) {
   });
 
   function handleRemove() {
-    const restoreItem = () => runWrite((sql) => saveActionItemUnlessDuplicate(sql, item));
+    const restoreItem = () => runWrite((sql) => saveActionItem(sql, item));
     return runWrite(
       (sql) => deleteActionItem(sql, item.id),
       () => {

@@ -8,21 +8,14 @@ import { ChangeRow } from './ChangeRow';
 
 export function GeneralComparison({ earlier, later, comparison }) {
   const translator = useTranslator();
-  const { t } = translator;
-
-  function describeVerdict({ verdict, unknownCount }) {
-    const word = t(`results.verdicts.${verdict}`);
-    return unknownCount > 0
-      ? `${word} (${t('results.unknownCount', { count: unknownCount })})`
-      : word;
-  }
+  const { t, formatVerdict } = translator;
 
   return (
     <>
       <RowGroup>
         <ChangeRow
           title={t('results.problemSigns')}
-          description={joinTransition([earlier, later].map(describeVerdict))}
+          description={joinTransition([earlier, later].map(formatVerdict))}
           earlier={earlier.totalScore}
           later={later.totalScore}
           change={comparison.change}

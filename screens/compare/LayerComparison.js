@@ -6,8 +6,7 @@ import { ChangeRow } from './ChangeRow';
 import { ProfileColumns } from './ProfileColumns';
 
 export function LayerComparison({ earlier, later, layerPairs, topsoilChange }) {
-  const { t, formatFixed, formatLayerRange } = useTranslator();
-  const describeScore = (score) => t(`results.layerScores.${Math.round(score)}`);
+  const { t, formatFixed, formatLayerRange, formatScoreWord } = useTranslator();
 
   function renderPair(pair, index) {
     const layers = [pair.earlier, pair.later].filter(Boolean);
@@ -15,7 +14,7 @@ export function LayerComparison({ earlier, later, layerPairs, topsoilChange }) {
       <ChangeRow
         key={index}
         title={joinTransition(layers.map(formatLayerRange))}
-        description={joinTransition(layers.map((layer) => describeScore(layer.score)))}
+        description={joinTransition(layers.map((layer) => formatScoreWord(layer.score)))}
         earlier={pair.earlier?.score}
         later={pair.later?.score}
         change={pair.change}
@@ -31,7 +30,7 @@ export function LayerComparison({ earlier, later, layerPairs, topsoilChange }) {
         <ChangeRow
           title={t('results.topsoilScore')}
           description={joinTransition(
-            [earlier.topsoilScore, later.topsoilScore].map(describeScore),
+            [earlier.topsoilScore, later.topsoilScore].map(formatScoreWord),
           )}
           earlier={formatFixed(earlier.topsoilScore, 1)}
           later={formatFixed(later.topsoilScore, 1)}

@@ -1,7 +1,6 @@
-import { Button } from '../../components/ui/Button';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
-import { Notice } from '../../components/ui/Notice';
+import { ReadErrorNotice } from '../../components/ui/ReadErrorNotice';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { formatFileSize, formatRecordCounts } from '../../i18n/transferFormatters';
@@ -15,13 +14,7 @@ export function ExportContents({ fieldId }) {
   const { t } = translator;
   const { data, status, refetch } = useExportQuery(fieldId);
 
-  if (status === 'error') {
-    return (
-      <Notice isError message={t('errors.readMessage')}>
-        <Button variant="outlined" label={t('common.tryAgain')} onPress={refetch} />
-      </Notice>
-    );
-  }
+  if (status === 'error') return <ReadErrorNotice onRetry={refetch} />;
 
   const size = data && formatFileSize(data.byteCount, translator);
   return (

@@ -13,14 +13,18 @@ export function ExportFlow({ fields }) {
   const { t } = useTranslator();
   const [fieldId, setFieldId] = useState(null);
   const field = fields.find(({ id }) => id === fieldId) ?? null;
-  const { percent, file, error, isSharing, startExport, cancelTask, shareFile } =
+  const { percent, file, error, isSharing, startExport, cancelTask, shareFile, confirmSaved } =
     useExportFlow(field);
 
   if (percent !== null) {
     const title = t('transfer.exporting');
     return <TransferProgress title={title} percent={percent} onCancel={cancelTask} />;
   }
-  if (file) return <ExportedFile file={file} isSharing={isSharing} onShare={shareFile} />;
+  if (file) {
+    return (
+      <ExportedFile file={file} isSharing={isSharing} onShare={shareFile} onSaved={confirmSaved} />
+    );
+  }
 
   return (
     <ScrollContent

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { TransferMessage } from '../../components/transfer/TransferMessage';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
@@ -9,8 +8,7 @@ import { formatFileSize } from '../../i18n/transferFormatters';
 import { useTranslator } from '../../providers/translator';
 
 /** A finished export. The share sheet does not tell whether it was saved, so it can be reopened. */
-export function ExportedFile({ file, isSharing, onShare }) {
-  const navigation = useNavigation();
+export function ExportedFile({ file, isSharing, onShare, onSaved }) {
   const translator = useTranslator();
   const { t } = translator;
   const { fileName, byteCount, missingPictureCount } = file;
@@ -38,7 +36,7 @@ export function ExportedFile({ file, isSharing, onShare }) {
           isLoading={isSharing}
           onPress={() => onShare(file)}
         />
-        <Button label={t('common.done')} onPress={navigation.goBack} />
+        <Button label={t('transfer.confirmSaved')} onPress={onSaved} />
       </ButtonRow>
     </TransferMessage>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTransferTask } from '../../hooks/useTransferTask';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
@@ -8,6 +9,7 @@ import { useTranslator } from '../../providers/translator';
 
 /** Exports `field`, or all fields if it is null, to a `file` and opens the share sheet. */
 export function useExportFlow(field) {
+  const navigation = useNavigation();
   const services = useServices();
   const { files, sharing, logError } = services;
   const { t } = useTranslator();
@@ -17,12 +19,11 @@ export function useExportFlow(field) {
   const [outcome, setOutcome] = useState({});
   const [isSharing, setIsSharing] = useState(false);
 
-  async function shareFile({ path, fileName, exportedAt }) {
+  async function shareFile({ path, fileName }) {
     setIsSharing(true);
     try {
       const uri = files.getUri(path);
       await sharing.shareFile({ uri, mimeType: 'application/json', title: fileName });
-      if (field === null) await updateSettings({ lastExportedAt: exportedAt });
     } catch (error) {
       logError(error);
       showSnackbar({ message: t('transfer.shareFailed') });
@@ -38,5 +39,12 @@ export function useExportFlow(field) {
   }
 
   const { value: file, error } = outcome;
-  return { percent, file, error, isSharing, startExport, cancelTask, shareFile };
+
+  /** The share sheet also resolves when it is dismissed, so only the user can confirm a backup. */
+  async function confirmSaved() {
+    if (field === null) await updateSettings({ lastExportedAt: file.exportedAt });
+    navigation.goBack();
+  }
+
+  return { confirmSaved, percent, file, error, isSharing, startExport, cancelTask, shareFile };
 }

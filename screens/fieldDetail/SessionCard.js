@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { SummaryCard } from '../../components/results/SummaryCard';
-import { joinDetails } from '../../i18n/formatters';
+import { formatTotalScore, joinDetails } from '../../i18n/formatters';
 import { useTranslator } from '../../providers/translator';
 
 export function SessionCard({ session }) {
@@ -11,7 +11,7 @@ export function SessionCard({ session }) {
     <SummaryCard
       title={formatDate(session.date)}
       description={session.openSubtests.length > 0 && t('sessions.continue')}
-      detail={joinDetails(session.siteName, general && `${general.totalScore}/${general.maxScore}`)}
+      detail={joinDetails(session.siteName, general && formatTotalScore(general))}
       photoFileName={structure?.photo.fileName}
       layerScores={structure?.layers.map((layer) => layer.score)}
       general={general}

@@ -53,6 +53,13 @@ export function TrendCard({ title, series, actionItems }) {
           />
         )}
       </InlineGroup>
+      {series.metric === 'topsoilScore' && (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('trends.latestTopsoil', {
+            word: translator.formatScoreWord(points.at(-1).value).toLowerCase(),
+          })}
+        </AppText>
+      )}
       <MeasuredView
         accessible
         role="img"

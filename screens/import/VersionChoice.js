@@ -1,7 +1,6 @@
-import { ListRow } from '../../components/ui/ListRow';
+import { RadioRow } from '../../components/ui/RadioRow';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
-import { SelectionMark } from '../../components/ui/SelectionMark';
 import { useTranslator } from '../../providers/translator';
 
 const CHOICES = { keepMine: false, useNewer: true };
@@ -13,13 +12,12 @@ export function VersionChoice({ value, onChange }) {
     <Section title={t('transfer.versionQuestion')}>
       <RowGroup role="radiogroup" aria-label={t('transfer.versionQuestion')}>
         {Object.entries(CHOICES).map(([name, choiceValue]) => (
-          <ListRow
+          <RadioRow
             key={name}
-            role="radio"
-            aria-checked={choiceValue === value}
+            isChecked={choiceValue === value}
             title={t(`transfer.${name}`)}
             description={t(`transfer.${name}Hint`)}
-            trailing={<SelectionMark type="radio" isChecked={choiceValue === value} />}
+
             onPress={() => onChange(choiceValue)}
           />
         ))}

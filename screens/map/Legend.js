@@ -3,7 +3,6 @@ import { TONE_ICONS } from '../../components/results/toneIcons';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
-import { describeVerdict } from '../../domain/locationDescriptions';
 import { useTranslator } from '../../providers/translator';
 import { PIN_COLORS } from '../../theme/mapColors';
 import { mapSizes } from '../../theme/mapMetrics';
@@ -24,7 +23,7 @@ export function Legend() {
           <Icon name={TONE_ICONS[tone]} size={mapSizes.legendIcon} style={{ color: content }} />
         </View>
         <AppText variant="labelTiny" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {describeVerdict(verdict, translator)}
+          {translator.formatVerdict({ verdict })}
         </AppText>
       </View>
     );

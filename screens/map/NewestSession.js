@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { ProfileThumbnail } from '../../components/profile/ProfileThumbnail';
-import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
-import { Notice } from '../../components/ui/Notice';
+import { ReadErrorNotice } from '../../components/ui/ReadErrorNotice';
 import { useTranslator } from '../../providers/translator';
 import { SessionRow } from './SessionRow';
 
@@ -18,13 +17,7 @@ export function NewestSession({ site, query, onPress }) {
     style: styles.row,
   };
 
-  if (query.status === 'error') {
-    return (
-      <Notice isError message={t('errors.readTitle')}>
-        <Button variant="outlined" label={t('common.tryAgain')} onPress={query.refetch} />
-      </Notice>
-    );
-  }
+  if (query.status === 'error') return <ReadErrorNotice onRetry={query.refetch} />;
   if (!session) {
     return <ListRow {...rowProps} leading={<ProfileThumbnail />} detail={t('common.loading')} />;
   }

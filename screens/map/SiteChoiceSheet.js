@@ -1,5 +1,4 @@
 import { OptionSheet } from '../../components/ui/OptionSheet';
-import { describeVerdict } from '../../domain/locationDescriptions';
 import { joinDetails } from '../../i18n/formatters';
 import { useTranslator } from '../../providers/translator';
 
@@ -9,7 +8,7 @@ export function SiteChoiceSheet({ sites, onChoose, ...sheetProps }) {
   const options = sites.map((site) => ({
     icon: 'map-marker',
     label: site.fieldName,
-    description: joinDetails(site.siteName, describeVerdict(site.verdict, translator)),
+    description: joinDetails(site.siteName, translator.formatVerdict(site)),
     onPress: () => onChoose(site),
   }));
   return <OptionSheet title={translator.t('map.chooseSite')} options={options} {...sheetProps} />;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { OptionSheet } from '../../components/ui/OptionSheet';
+import { ReadErrorNotice } from '../../components/ui/ReadErrorNotice';
 import { useSheet } from '../../components/ui/useSheet';
 import { useFieldsByName } from '../../hooks/useFieldsByName';
 import { joinDetails } from '../../i18n/formatters';
@@ -13,13 +14,7 @@ export function AddToFieldButton({ onChoose }) {
   const { openSheet, sheetProps } = useSheet();
   const { data: fields = [], status, refetch } = useFieldsByName();
 
-  if (status === 'error') {
-    return (
-      <Notice isError message={t('errors.readMessage')}>
-        <Button variant="outlined" label={t('common.tryAgain')} onPress={refetch} />
-      </Notice>
-    );
-  }
+  if (status === 'error') return <ReadErrorNotice onRetry={refetch} />;
   if (status === 'success' && fields.length === 0) {
     return (
       <>

@@ -13,11 +13,11 @@ import { MeasureGroup } from './MeasureGroup';
 /** The searchable catalogue, by group. `renderMeasure(measure, textProps)` renders a row. */
 export function MeasureCatalog({ renderMeasure, footer }) {
   const { t, language, localizeText } = useTranslator();
-  const [query, setQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
   const [groupKey, setGroupKey] = useState(null);
 
   function clearFilters() {
-    setQuery('');
+    setSearchText('');
     setGroupKey(null);
   }
 
@@ -28,7 +28,7 @@ export function MeasureCatalog({ renderMeasure, footer }) {
 
   return (
     <>
-      <SearchBar label={t('measures.search')} value={query} onChangeText={setQuery} />
+      <SearchBar label={t('measures.search')} value={searchText} onChangeText={setSearchText} />
       <ListContent
         header={
           <ChoiceChips
@@ -39,7 +39,7 @@ export function MeasureCatalog({ renderMeasure, footer }) {
             onChange={setGroupKey}
           />
         }
-        data={searchMeasures({ query, groupKey, language })}
+        data={searchMeasures({ searchText, groupKey, language })}
         keyExtractor={({ group }) => group.key}
         renderRow={(match) => <MeasureGroup {...match} renderMeasure={renderMeasure} />}
         empty={
@@ -52,7 +52,7 @@ export function MeasureCatalog({ renderMeasure, footer }) {
           </EmptyState>
         }
         footer={footer}
-        scrollResetKey={query}
+        scrollResetKey={searchText}
       />
     </>
   );

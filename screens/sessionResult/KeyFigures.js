@@ -6,6 +6,7 @@ import { findSlowestDepth } from '../../domain/infiltration';
 import { findWorstLayer } from '../../domain/layers';
 import { MAX_LAYER_SCORE } from '../../domain/layerScore';
 import { hasAnyResult } from '../../domain/subtests';
+import { formatTotalScore } from '../../i18n/formatters';
 import { useTranslator } from '../../providers/translator';
 import { spacing } from '../../theme/metrics';
 import { FigureCard } from './FigureCard';
@@ -22,10 +23,7 @@ export function KeyFigures({ session }) {
   return (
     <View style={styles.row}>
       {general && (
-        <FigureCard
-          label={t('results.problemSigns')}
-          value={`${general.totalScore}/${general.maxScore}`}
-        >
+        <FigureCard label={t('results.problemSigns')} value={formatTotalScore(general)}>
           <VerdictBadge general={general} />
         </FigureCard>
       )}

@@ -44,14 +44,12 @@ export function SessionLocation({ session, field }) {
             description={source}
             onPress={openPicker}
           />
-          {session.siteName && (
-            <LinkRow
-              icon="shovel"
-              title={t('map.testAgain')}
-              description={session.siteName}
-              onPress={siteActions.onTestAgain}
-            />
-          )}
+          <LinkRow
+            icon="shovel"
+            title={t('map.testAgain')}
+            description={session.siteName}
+            onPress={siteActions.onTestAgain}
+          />
         </RowGroup>
       </Section>
     );

@@ -108,3 +108,15 @@ test.each([
     isExpected,
   );
 });
+
+test('a later infiltration test does not hide the findings of the general questions', async () => {
+  await openActionList({
+    sessions: [
+      { date: '2026-10-01', general: '2222222222' },
+      { date: '2026-10-02', levels: [[0, 20]] },
+    ],
+  });
+
+  expect(screen.getByRole('button', { name: 'Add: Check drains and outlets' })).toBeOnTheScreen();
+  expect(screen.queryByText('Keep doing this')).not.toBeOnTheScreen();
+});

@@ -79,7 +79,7 @@ test.each([
   ['Nothing to compare with yet', []],
   ['This is the first test', [{ date: '2027-05-01', general: '1000000000' }]],
   ['No subtest in common', [{ date: '2025-10-03' }]],
-])('explains itself with "%s"', async (expectedTitle, sessions) => {
+])('shows the empty state "%s"', async (expectedTitle, sessions) => {
   await openCompare({ sessions });
 
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();

@@ -30,7 +30,7 @@ test('shows the contents and the approximate size first', async () => {
   await openExport({ fileMethods: { getSize: async () => 1_000_000 } });
 
   expect(screen.getByText('About 1.3 MB')).toBeOnTheScreen();
-  expect(screen.getByText('2 fields · 2 tests · 1 photo · 1 action')).toBeOnTheScreen();
+  expect(screen.getByText('2 fields · 2 tests · 1 photo · 1 measure')).toBeOnTheScreen();
 });
 
 test('opens an unfinished subtest', async () => {
@@ -57,7 +57,7 @@ test('Settings shows the last full export and the sessions that are newer', asyn
   const { user } = await openExport();
 
   await user.pressButton('Export');
-  await user.pressButton('Done');
+  await user.pressButton('I have saved it');
 
   expect(screen.getByText('Last full export: 15 May 2027. 1 test is newer.')).toBeOnTheScreen();
 });
@@ -68,20 +68,27 @@ test('an export of one field does not count as a full export', async () => {
   await user.pressRadio('Mossen');
 
   await user.pressButton('Export');
-  await user.pressButton('Done');
+  await user.pressButton('I have saved it');
 
   expect(screen.getByText('No full export yet. You have 2 tests to back up.')).toBeOnTheScreen();
 });
 
-test('a file that could not be shared does not count as a full export', async () => {
+test('an export that the user has not confirmed does not count as a backup', async () => {
+  const { user } = await openExport();
+
+  await user.pressButton('Export');
+  await user.pressAndroidBack();
+
+  expect(screen.getByText(/No full export yet/)).toBeOnTheScreen();
+});
+
+test('shows an error if the file cannot be shared', async () => {
   const sharing = { shareFile: jest.fn().mockRejectedValue(new Error('Sharing failed')) };
   const { user } = await openExport({ sharing, logError: jest.fn() });
 
   await user.pressButton('Export');
-  await user.pressButton('Done');
 
   expect(screen.getByText('The file could not be shared. Try again.')).toBeOnTheScreen();
-  expect(screen.getByText(/No full export yet/)).toBeOnTheScreen();
 });
 
 test('says that a photo was missing', async () => {

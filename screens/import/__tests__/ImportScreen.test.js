@@ -38,8 +38,8 @@ test('returns to the empty Fields list when the picker is cancelled', async () =
 test('previews the counts and the fields to add', async () => {
   await pickFile(SAMPLE_TEXT);
 
-  expect(screen.getByText('1 field · 2 tests · 2 actions')).toBeOnTheScreen();
-  expect(screen.getByText('24.5 ha · 2 tests · 2 actions')).toBeOnTheScreen();
+  expect(screen.getByText('1 field · 2 tests · 2 measures')).toBeOnTheScreen();
+  expect(screen.getByText('24.5 ha · 2 tests · 2 measures')).toBeOnTheScreen();
 });
 
 test('lists the imported field', async () => {
@@ -82,7 +82,7 @@ test('imports the newer version when the user chooses it', async () => {
   await user.pressRadio(/Use the newer version/);
   await user.pressButton('Import');
 
-  expect(screen.getByText('Updated: 1 test · 1 action')).toBeOnTheScreen();
+  expect(screen.getByText('Updated: 1 test · 1 measure')).toBeOnTheScreen();
   expect((await readFarm(services)).sessions[0].notes).toBe('Omgrävd');
 });
 

@@ -70,7 +70,7 @@ test('closes on Android Back and stays on the map', async () => {
 });
 
 test.each([
-  ['denied', /may not use your location/],
+  ['denied', /is not allowed to use your location/],
   ['disabled', /Location is switched off/],
   ['approximate', /only an approximate location/],
   ['timeout', /found no position in time/],

@@ -22,7 +22,7 @@ test('shows one group on request', async () => {
   ]);
 });
 
-test('says so when a search finds nothing', async () => {
+test('shows the empty state when a search finds nothing', async () => {
   const { user } = await renderApp();
   await user.pressTab('Measures');
 

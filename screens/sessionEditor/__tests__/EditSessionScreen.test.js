@@ -49,7 +49,7 @@ test('keeps a subtest when its removal is cancelled', async () => {
   });
 });
 
-test('adds a subtest without a question', async () => {
+test('adds a subtest without a confirmation dialog', async () => {
   const { user } = await openEditor();
 
   await user.pressCheckbox(/Soil structure/);

@@ -12,7 +12,7 @@ async function placePin(user) {
 }
 
 test.each([
-  ['denied', 'Spadtag may not use your location.'],
+  ['denied', 'Spadtag is not allowed to use your location.'],
   ['disabled', 'Location is switched off on this phone.'],
   ['approximate', 'The phone gives only an approximate location.'],
   ['timeout', 'The GPS found no position in time.'],

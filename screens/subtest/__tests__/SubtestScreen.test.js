@@ -51,7 +51,7 @@ describe('when the draft cannot be written', () => {
     return app;
   }
 
-  test('says so and keeps the answer', async () => {
+  test('shows an error and keeps the answer', async () => {
     await answerOnFullDisk();
 
     expect(screen.getByRole('alert')).toHaveTextContent(/not saved yet/);

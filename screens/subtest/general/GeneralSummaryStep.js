@@ -9,6 +9,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Section } from '../../../components/ui/Section';
 import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { calculateGeneralResult } from '../../../domain/verdict';
+import { formatTotalScore } from '../../../i18n/formatters';
 import { useTranslator } from '../../../providers/translator';
 import { spacing } from '../../../theme/metrics';
 import { COMPACT_FONT_SCALE } from '../../../theme/typography';
@@ -20,7 +21,7 @@ export function GeneralSummaryStep({ onQuestionPress }) {
   const { answers } = useSubtest().values;
   const { saveResult } = useSubtestActions();
   const general = calculateGeneralResult(answers);
-  const total = `${general.totalScore}/${general.maxScore}`;
+  const total = formatTotalScore(general);
   const summary = t(`results.verdictSummaries.${general.verdict}`);
   useAnnouncement(`${t('results.problemSigns')} ${total}. ${summary}`);
 

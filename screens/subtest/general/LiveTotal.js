@@ -3,7 +3,7 @@ import { VerdictBadge } from '../../../components/results/VerdictBadge';
 import { AppText } from '../../../components/ui/AppText';
 import { InlineGroup } from '../../../components/ui/InlineGroup';
 import { calculateGeneralResult } from '../../../domain/verdict';
-import { joinDetails } from '../../../i18n/formatters';
+import { formatTotalScore, joinDetails } from '../../../i18n/formatters';
 import { useTranslator } from '../../../providers/translator';
 
 export function LiveTotal({ answers, isComplete }) {
@@ -18,7 +18,9 @@ export function LiveTotal({ answers, isComplete }) {
         )}
       </AppText>
       <InlineGroup>
-        <AppText variant="value" color="secondary">{`${totalScore}/${maxScore}`}</AppText>
+        <AppText variant="value" color="secondary">
+          {formatTotalScore({ totalScore, maxScore })}
+        </AppText>
         {Object.keys(answers).length > 0 && <VerdictBadge general={{ verdict }} />}
       </InlineGroup>
     </View>

@@ -19,6 +19,8 @@ export function TimeInputs({ form, errorCodes, pouredDepthMm, onChange }) {
     value: form[name],
     onChangeText: (text) => onChange({ ...form, [name]: text }),
   });
+  const timeError = getErrorMessage(errorCodes.seconds, { limits: NUMBER_LIMITS.seconds });
+  const areMinutesInvalid = errorCodes.seconds === 'invalidMinutes';
   // Rounded down, so that the stated maximum is itself valid.
   const waterLimits = { min: 0, max: Math.floor(pouredDepthMm * 10) / 10, unit: 'mm' };
 
@@ -35,14 +37,14 @@ export function TimeInputs({ form, errorCodes, pouredDepthMm, onChange }) {
       <NumberRow
         label={t('infiltration.minutes')}
         unit="min"
-        inputMode="numeric"
+        errorMessage={areMinutesInvalid && timeError}
         {...bindInput('minutes')}
       />
       <NumberRow
         label={t('infiltration.seconds')}
         unit="s"
         inputMode="numeric"
-        errorMessage={getErrorMessage(errorCodes.seconds, { limits: NUMBER_LIMITS.seconds })}
+        errorMessage={!areMinutesInvalid && timeError}
         {...bindInput('seconds')}
       />
       <CheckboxRow

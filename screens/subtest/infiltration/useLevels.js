@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { insertItem } from '../../../domain/collections';
 import { createNextLevelForm, validateLevelForm } from '../../../domain/infiltrationForm';
 import { useFeedback } from '../../../providers/feedback';
 import { useServices } from '../../../providers/services';
@@ -35,8 +36,7 @@ export function useLevels() {
 
   function removeLevel(index) {
     const form = values.levels[index];
-    const restoreLevel = () =>
-      updateLevels((forms) => [...forms.slice(0, index), form, ...forms.slice(index)]);
+    const restoreLevel = () => updateLevels((forms) => insertItem(forms, index, form));
     updateLevels((forms) => forms.filter(({ id }) => id !== form.id));
     showSnackbar({
       message: t('infiltration.levelRemoved'),
