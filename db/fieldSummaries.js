@@ -8,10 +8,19 @@ function selectLatestSessionId(resultTable) {
   )`;
 }
 
+const HAS_RESULT = `(
+  sessions.id IN (SELECT sessionId FROM generalResults)
+  OR sessions.id IN (SELECT sessionId FROM profilePhotos)
+  OR sessions.id IN (SELECT sessionId FROM infiltrationLevels)
+)`;
+
 const SELECT_SUMMARIES = `
   SELECT fields.id, name, areaHa, crop, farmName, totalScore, verdict, unknownCount,
     fileName AS photoFileName,
-    (SELECT max(date) FROM sessions WHERE fieldId = fields.id) AS lastTestDate,
+    coalesce(
+      (SELECT date FROM sessions WHERE fieldId = fields.id AND ${HAS_RESULT} ${NEWEST_FIRST} LIMIT 1),
+      (SELECT max(date) FROM sessions WHERE fieldId = fields.id)
+    ) AS lastTestDate,
     (
       SELECT json_group_array(score ORDER BY layerOrder) FROM layerScores
       WHERE sessionId = profilePhotos.sessionId

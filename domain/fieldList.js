@@ -1,16 +1,25 @@
+import { MAX_LAYER_SCORE } from './layerScore';
 import { compareNames, createSearchPredicate, getNameKey } from './names';
+import { MAX_GENERAL_SCORE } from './verdict';
 
 const NO_RESULT = -1;
 
-function getWorstLayerScore(field) {
-  return Math.max(NO_RESULT, ...field.layerScores);
+/** Returns the worst layer's position on its scale, from 0 to 1. */
+function getLayerSeverity({ layerScores }) {
+  if (layerScores.length === 0) return NO_RESULT;
+  return (Math.max(...layerScores) - 1) / (MAX_LAYER_SCORE - 1);
+}
+
+/** The worst layer stands in for the problem signs of a field without a verdict. */
+function getSeverity(field) {
+  return field.general ? field.general.totalScore / MAX_GENERAL_SCORE : getLayerSeverity(field);
 }
 
 function compareWorstFirst(first, second) {
-  const getTotalScore = (field) => field.general?.totalScore ?? NO_RESULT;
   return (
-    getTotalScore(second) - getTotalScore(first) ||
-    getWorstLayerScore(second) - getWorstLayerScore(first)
+    getSeverity(second) - getSeverity(first) ||
+    getLayerSeverity(second) - getLayerSeverity(first) ||
+    Number(first.lastTestDate === null) - Number(second.lastTestDate === null)
   );
 }
 

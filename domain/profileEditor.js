@@ -7,6 +7,8 @@ import { createNumberInputSchema, parseInput } from './schemas/inputs';
 import { layerLineSchema } from './schemas/records';
 
 const UNANSWERED_LAYER = { answers: {} };
+// Short of the edges, so that both end handles are whole.
+const TYPED_LINE_XS = [0.03, 0.5, 0.97];
 
 export const EMPTY_PROFILE = { lines: [], layers: [UNANSWERED_LAYER] };
 
@@ -63,7 +65,7 @@ function addLineAtDepth(profile, { id, depthText }) {
   const index = deeperIndex === -1 ? lines.length : deeperIndex;
   const edges = [0, ...lines.map((line) => calculateMeanY(line.points)), 1];
   const y = (edges[index] + edges[index + 1]) / 2;
-  const points = [0, 0.5, 1].map((x) => ({ x, y }));
+  const points = TYPED_LINE_XS.map((x) => ({ x, y }));
   return addLine(profile, { id, points, depthText });
 }
 

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     marginTop: -sizes.touchTarget / 2,
     justifyContent: 'center',
+    zIndex: 1,
     pointerEvents: 'box-none',
   },
 });

@@ -137,3 +137,9 @@ test('a field summary has the latest verdict and profile, even if a later sessio
     { lastTestDate: '2026-10-09', general: { verdict: 'problem' }, layerScores: [1, 5] },
   ]);
 });
+
+test('a session without results does not change the date of the last test', async () => {
+  const database = await createDatabase([FULL_SESSION, { date: '2026-10-09' }]);
+
+  expect(await database.read(listFieldSummaries)).toMatchObject([{ lastTestDate: '2025-10-03' }]);
+});

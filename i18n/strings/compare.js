@@ -9,8 +9,7 @@ export const compare = {
     firstTestMessage: 'The field has no earlier test, but you can compare it with a later one.',
     chooseLater: 'Choose a later test',
     noSharedTitle: 'No subtest in common',
-    noSharedMessage:
-      'These two tests have results from different subtests. Choose another date above.',
+    noSharedMessage: 'No subtest has a result in both of these tests. Choose another date above.',
     differences: {
       site: 'The tests are from different spots, so a difference may be the spot rather than a change.',
       soilMoisture:
@@ -42,8 +41,7 @@ export const compare = {
     firstTestMessage: 'Skiftet har inget tidigare test, men du kan jämföra med ett senare.',
     chooseLater: 'Välj ett senare test',
     noSharedTitle: 'Inget gemensamt deltest',
-    noSharedMessage:
-      'De två testerna har resultat från olika deltester. Välj ett annat datum ovan.',
+    noSharedMessage: 'Inget deltest har resultat i båda testerna. Välj ett annat datum ovan.',
     differences: {
       site: 'Testerna är från olika provplatser, så en skillnad kan bero på platsen och inte på en förändring.',
       soilMoisture:

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { HeroCard } from '../../components/ui/HeroCard';
 import { Notice } from '../../components/ui/Notice';
 import { Section } from '../../components/ui/Section';
+import { hasAnyResult } from '../../domain/subtests';
 import { useTranslator } from '../../providers/translator';
 import { spacing } from '../../theme/metrics';
 import { ShortcutCard } from './ShortcutCard';
@@ -13,7 +14,7 @@ export function FieldOverview({ field, sessions, actionItems }) {
   const navigation = useNavigation();
   const { t, formatActionCounts, formatDate } = useTranslator();
   const openScreen = (routeName) => navigation.navigate(routeName, { fieldId: field.id });
-  const [latestSession] = sessions;
+  const latestSession = sessions.find(hasAnyResult);
 
   return (
     <>
@@ -43,7 +44,7 @@ export function FieldOverview({ field, sessions, actionItems }) {
       </View>
       {field.notes !== null && <Notice icon="note-text-outline" message={field.notes} />}
       <Trends sessions={sessions} actionItems={actionItems} />
-      {latestSession && (
+      {sessions.length > 0 && (
         <Section
           title={t('fields.tests')}
           suffix={sessions.length}

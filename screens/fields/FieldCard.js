@@ -5,7 +5,7 @@ import { usePrefetchFieldHistory } from '../../hooks/useFieldHistory';
 import { joinDetails } from '../../i18n/formatters';
 import { useTranslator } from '../../providers/translator';
 
-export const FieldCard = memo(function FieldCard({ field }) {
+export const FieldCard = memo(function FieldCard({ field, isFarmShown }) {
   const navigation = useNavigation();
   const { formatArea, formatDate } = useTranslator();
   const prefetchFieldHistory = usePrefetchFieldHistory();
@@ -19,6 +19,7 @@ export const FieldCard = memo(function FieldCard({ field }) {
   return (
     <SummaryCard
       title={field.name}
+      description={isFarmShown && field.farmName}
       detail={joinDetails(areaHa && formatArea(areaHa), lastTestDate && formatDate(lastTestDate))}
       photoFileName={field.photoFileName}
       layerScores={field.layerScores}

@@ -18,11 +18,7 @@ export function FieldsScreen({ navigation }) {
   const query = useFieldsQuery();
   const filters = useFieldFilters(query.data?.fields);
   const title = t('common.appName');
-
-  function addField() {
-    filters.clearFilters();
-    navigation.navigate('FieldEditor', { fieldId: null });
-  }
+  const addField = () => navigation.navigate('FieldEditor', { fieldId: null });
 
   if (!query.data) return <QueryFallback query={query} title={title} />;
   if (query.data.fields.length === 0) {
@@ -34,6 +30,7 @@ export function FieldsScreen({ navigation }) {
   }
 
   const isSearching = filters.searchText !== null;
+  const hasSeveralFarms = filters.hasFarmFilter && filters.farmName === null;
   const actions = (
     <>
       <HeaderButton
@@ -78,7 +75,7 @@ export function FieldsScreen({ navigation }) {
           />
         }
         data={filters.visibleFields}
-        renderRow={(field) => <FieldCard field={field} />}
+        renderRow={(field) => <FieldCard field={field} isFarmShown={hasSeveralFarms} />}
         empty={noMatches}
         scrollResetKey={filters.searchText}
       />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { SUBTEST_ICONS } from '../../components/subtestIcons';
+import { getResumePoint } from '../../components/timer/getResumePoint';
 import { Card } from '../../components/ui/Card';
 import { HeroCard } from '../../components/ui/HeroCard';
 import { LinkRow } from '../../components/ui/LinkRow';
@@ -7,7 +7,6 @@ import { OptionSheet } from '../../components/ui/OptionSheet';
 import { useSheet } from '../../components/ui/useSheet';
 import { joinDetails } from '../../i18n/formatters';
 import { useTranslator } from '../../providers/translator';
-import { TimerStatus } from './TimerStatus';
 
 /** "Continue test" for the first of `sessions`, and a sheet with the others. */
 export function UnfinishedSessions({ sessions }) {
@@ -16,17 +15,12 @@ export function UnfinishedSessions({ sessions }) {
   const { openSheet, sheetProps } = useSheet();
 
   const [first, ...others] = sessions.map((session) => {
-    const { timerStartedAt } = session;
-    const subtest = timerStartedAt ? 'infiltration' : session.openSubtests[0];
+    const { subtest, icon, description } = getResumePoint(session, { t });
     return {
       fieldName: session.fieldName,
       label: joinDetails(session.fieldName, formatDate(session.date)),
-      icon: timerStartedAt ? 'timer-outline' : SUBTEST_ICONS[subtest],
-      description: timerStartedAt ? (
-        <TimerStatus timerStartedAt={timerStartedAt} />
-      ) : (
-        t(`subtests.names.${subtest}`)
-      ),
+      icon,
+      description,
       onPress: () => navigation.navigate('Subtest', { sessionId: session.id, subtest }),
     };
   });

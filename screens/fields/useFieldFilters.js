@@ -10,6 +10,7 @@ export function useFieldFilters(fields = NO_FIELDS) {
   const [searchText, setSearchText] = useState(null);
   const [sortOrder, setSortOrder] = useState('name');
   const [chosenFarmName, setFarmName] = useState(null);
+  const [fieldCount, setFieldCount] = useState(fields.length);
 
   const farmNames = useMemo(
     () => listDistinctNames(fields.map((field) => field.farmName)),
@@ -28,6 +29,12 @@ export function useFieldFilters(fields = NO_FIELDS) {
   function clearFilters() {
     setSearchText(null);
     setFarmName(null);
+  }
+
+  // A filter must not hide a field that has just been added or imported.
+  if (fields.length !== fieldCount) {
+    setFieldCount(fields.length);
+    if (fields.length > fieldCount) clearFilters();
   }
 
   return {

@@ -6,11 +6,9 @@ import { SUBTESTS } from '../../domain/subtests';
 import { useTranslator } from '../../providers/translator';
 
 /** The subtests without a result, except the one that "Continue test" opens. */
-export function RemainingSubtests({ session, onOpen, onAdd }) {
+export function RemainingSubtests({ session, resumedSubtest, onOpen, onAdd }) {
   const { t } = useTranslator();
-  const subtests = SUBTESTS.filter(
-    (subtest) => !session[subtest] && subtest !== session.openSubtests[0],
-  );
+  const subtests = SUBTESTS.filter((subtest) => !session[subtest] && subtest !== resumedSubtest);
   if (subtests.length === 0) return null;
 
   function renderRow(subtest) {

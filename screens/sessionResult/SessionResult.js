@@ -3,7 +3,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { GeneralAnswerList } from '../../components/results/GeneralAnswerList';
 import { RateCard } from '../../components/results/RateCard';
-import { SUBTEST_ICONS } from '../../components/subtestIcons';
+import { getResumePoint } from '../../components/timer/getResumePoint';
 import { HeroCard } from '../../components/ui/HeroCard';
 import { joinDetails } from '../../i18n/formatters';
 import { useTranslator } from '../../providers/translator';
@@ -17,11 +17,12 @@ import { StructureResult } from './StructureResult';
 import { SubtestSection } from './SubtestSection';
 import { useSessionActions } from './useSessionResult';
 
-export function SessionResult({ session, field, actionItems }) {
+export function SessionResult({ session, field, actionItems, timerStartedAt }) {
   const { t, formatDate } = useTranslator();
   const { openSubtest, addSubtest, handleDelete } = useSessionActions(session);
-  const { general, structure, infiltration } = session;
-  const [firstOpenSubtest] = session.openSubtests;
+  const { general, structure, infiltration, openSubtests } = session;
+  const resumePoint =
+    openSubtests.length > 0 ? getResumePoint({ openSubtests, timerStartedAt }, { t }) : null;
 
   return (
     <Screen
@@ -30,12 +31,12 @@ export function SessionResult({ session, field, actionItems }) {
       actions={<ResultHeaderActions session={session} onDelete={handleDelete} />}
     >
       <ScrollContent>
-        {firstOpenSubtest && (
+        {resumePoint && (
           <HeroCard
-            icon={SUBTEST_ICONS[firstOpenSubtest]}
+            icon={resumePoint.icon}
             title={t('sessions.continue')}
-            subtitle={t(`subtests.names.${firstOpenSubtest}`)}
-            onPress={() => openSubtest(firstOpenSubtest)}
+            subtitle={resumePoint.description}
+            onPress={() => openSubtest(resumePoint.subtest)}
           />
         )}
         <KeyFigures session={session} />
@@ -58,7 +59,12 @@ export function SessionResult({ session, field, actionItems }) {
               <GeneralAnswerList answers={general.answers} />
             </SubtestSection>
           )}
-          <RemainingSubtests session={session} onOpen={openSubtest} onAdd={addSubtest} />
+          <RemainingSubtests
+            resumedSubtest={resumePoint?.subtest}
+            session={session}
+            onOpen={openSubtest}
+            onAdd={addSubtest}
+          />
           <SessionLocation session={session} field={field} />
           <SessionFacts session={session} />
         </BelowFold>

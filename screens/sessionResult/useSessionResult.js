@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { listActionItems } from '../../db/actionItems';
+import { getDraft } from '../../db/drafts';
 import { getField } from '../../db/fields';
 import { getSessionDetails } from '../../db/sessionDetails';
 import { deleteSession, updateSession } from '../../db/sessions';
+import { findRunningTimerStart } from '../../domain/timer';
 import { useDeletion } from '../../hooks/useDeletion';
 import { useScreenQuery } from '../../hooks/useScreenQuery';
 import { useWrite } from '../../hooks/useWrite';
@@ -11,10 +13,16 @@ import { useTranslator } from '../../providers/translator';
 async function readSessionResult(sql, sessionId) {
   const session = await getSessionDetails(sql, sessionId);
   if (!session) return null;
+  const [field, actionItems, draft] = await Promise.all([
+    getField(sql, session.fieldId),
+    listActionItems(sql, [session.fieldId]),
+    getDraft(sql, { sessionId, subtest: 'infiltration' }),
+  ]);
   return {
     session,
-    field: await getField(sql, session.fieldId),
-    actionItems: await listActionItems(sql, [session.fieldId]),
+    field,
+    actionItems,
+    timerStartedAt: draft && findRunningTimerStart(draft.levels),
   };
 }
 

@@ -95,3 +95,14 @@ test('offers the other unfinished tests behind the most recent one', async () =>
 
   expect(screen.getByRole('heading', { name: 'Soil structure test' })).toBeOnTheScreen();
 });
+
+test('clears the farm filter when a field is added', async () => {
+  const { user } = await renderApp({ fields: FIELDS });
+  await user.pressRadio('Lillgården');
+
+  await user.pressButton('Add field');
+  await user.fillInput('Name', 'Almen');
+  await user.pressButton('Save');
+
+  expect(screen.getByText('Almen')).toBeOnTheScreen();
+});

@@ -25,6 +25,7 @@ export function LevelEditor({
   const getErrorMessage = useErrorMessage();
   useAnnouncement(level && `${formatRate(level.rateMmPerH)} mm/h`);
 
+  const title = t('infiltration.level', { number: levelNumber });
   const removeButton = onRemove && (
     <IconButton
       icon="trash-can-outline"
@@ -35,7 +36,7 @@ export function LevelEditor({
   );
 
   return (
-    <Section title={t('infiltration.level', { number: levelNumber })} action={removeButton}>
+    <Section title={title} action={removeButton}>
       <RowGroup>
         {Object.entries(SETUP_INPUT_MODES).map(([name, inputMode]) => (
           <NumberRow
@@ -60,7 +61,7 @@ export function LevelEditor({
             onChange={onChange}
           />
         ) : (
-          <LevelTimer form={form} onChange={onChange} />
+          <LevelTimer title={title} form={form} onChange={onChange} />
         )}
       </RowGroup>
       {level && <RateCard level={level} />}

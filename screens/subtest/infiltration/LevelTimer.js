@@ -2,13 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { showEmptyTimeInputs, startTimer, stopTimer } from '../../../domain/infiltrationForm';
+import { joinDetails } from '../../../i18n/formatters';
 import { useServices } from '../../../providers/services';
 import { useTranslator } from '../../../providers/translator';
 import { spacing } from '../../../theme/metrics';
 import { RunningClock } from './RunningClock';
 
 /** The timer of a level that has no time yet: idle or running. */
-export function LevelTimer({ form, onChange }) {
+export function LevelTimer({ title, form, onChange }) {
   const { haptics, logError } = useServices();
   const { t } = useTranslator();
   const isRunning = form.timerStartedAt !== null;
@@ -26,6 +27,7 @@ export function LevelTimer({ form, onChange }) {
     <View style={styles.container}>
       {isRunning ? (
         <RunningClock
+          title={joinDetails(title, form.depthCm && `${form.depthCm} cm`)}
           timerStartedAt={form.timerStartedAt}
           onStop={handleStop}
           onRestart={handleStart}
@@ -44,7 +46,7 @@ export function LevelTimer({ form, onChange }) {
         <Button
           variant="outlined"
           label={t('infiltration.typeTime')}
-          onPress={() => onChange(showEmptyTimeInputs(form))}
+          onPress={isRunning ? handleStop : () => onChange(showEmptyTimeInputs(form))}
         />
       </ButtonRow>
     </View>

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+import { useElapsedSeconds } from '../../../components/timer/useElapsedSeconds';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
-import { useElapsedSeconds } from '../../../hooks/useElapsedSeconds';
 import { formatDuration } from '../../../i18n/formatters';
 import { useTranslator } from '../../../providers/translator';
 
 /** The only component that renders on each tick. */
-export function RunningClock({ timerStartedAt, onStop, onRestart }) {
+export function RunningClock({ title, timerStartedAt, onStop, onRestart }) {
   const { t } = useTranslator();
   const seconds = useElapsedSeconds(timerStartedAt);
 
@@ -23,6 +23,9 @@ export function RunningClock({ timerStartedAt, onStop, onRestart }) {
   return (
     <>
       <View style={styles.clock}>
+        <AppText variant="valueSmall" color="onSurfaceVariant">
+          {title}
+        </AppText>
         <AppText role="timer" variant="valueHuge" color="secondary" maxFontSizeMultiplier={1}>
           {formatDuration(seconds)}
         </AppText>

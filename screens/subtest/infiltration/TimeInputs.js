@@ -19,6 +19,7 @@ export function TimeInputs({ form, errorCodes, pouredDepthMm, onChange }) {
     value: form[name],
     onChangeText: (text) => onChange({ ...form, [name]: text }),
   });
+  const wasTimed = form.stoppedTimerStartedAt !== null;
   const timeError = getErrorMessage(errorCodes.seconds, { limits: NUMBER_LIMITS.seconds });
   const areMinutesInvalid = errorCodes.seconds === 'invalidMinutes';
   // Rounded down, so that the stated maximum is itself valid.
@@ -65,14 +66,18 @@ export function TimeInputs({ form, errorCodes, pouredDepthMm, onChange }) {
         />
       )}
       <ButtonRow style={styles.buttons}>
-        {form.stoppedTimerStartedAt !== null && (
+        {wasTimed && (
           <Button
             variant="outlined"
             label={t('infiltration.undoStop')}
             onPress={() => onChange(undoStop(form))}
           />
         )}
-        <Button variant="outlined" label={t('infiltration.restartTimer')} onPress={restartTimer} />
+        <Button
+          variant="outlined"
+          label={t(wasTimed ? 'infiltration.restartTimer' : 'infiltration.startTimer')}
+          onPress={restartTimer}
+        />
       </ButtonRow>
     </View>
   );

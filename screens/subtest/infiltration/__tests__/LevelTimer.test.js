@@ -114,3 +114,12 @@ test.each([/Stop/, 'How to do it', 'Continue while it runs'])(
     expect(keepAwake.releaseLock).toHaveBeenCalledTimes(1);
   },
 );
+
+test('shows on Session result while it runs', async () => {
+  const { user } = await startTimerAtNine();
+
+  await user.pressButton('Continue while it runs');
+  await setClock('09:12:48');
+
+  expect(screen.getByText('timer running 12:48')).toBeOnTheScreen();
+});

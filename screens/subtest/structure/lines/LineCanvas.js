@@ -51,7 +51,7 @@ export function LineCanvas({ photo, editor, size }) {
 const styles = StyleSheet.create({
   label: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   // Moved clear of the line's first handle, and transparent to touches meant for it.
-  selectedLabel: { top: -HANDLE_SIZE - spacing.xs, pointerEvents: 'none' },
+  selectedLabel: { left: HANDLE_SIZE, pointerEvents: 'none' },
   handle: {
     position: 'absolute',
     width: HANDLE_SIZE,

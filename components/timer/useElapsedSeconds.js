@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { calculateElapsedSeconds } from '../domain/timer';
+import { calculateElapsedSeconds } from '../../domain/timer';
 
 // Shorter than a second, so that timer drift never skips a displayed value.
 const POLL_INTERVAL_MS = 200;

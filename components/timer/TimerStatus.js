@@ -1,6 +1,6 @@
-import { useElapsedSeconds } from '../../hooks/useElapsedSeconds';
 import { formatDuration } from '../../i18n/formatters';
 import { useTranslator } from '../../providers/translator';
+import { useElapsedSeconds } from './useElapsedSeconds';
 
 /** The live text "timer running 12:48". It must be rendered inside a Text. */
 export function TimerStatus({ timerStartedAt }) {
