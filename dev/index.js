@@ -28,9 +28,16 @@ async function loadDemoFarm(services, { demo }) {
 
 /** The benchmark exposes `getBenchmarkData` to the page. */
 async function loadBenchmarkData(services) {
-  const { fields, photoFormat } = await window.getBenchmarkData();
-  const picture = await services.images.encodeJpeg(PIT_WALL_PICTURE.uri, photoFormat);
-  for (const field of fields) await seedField(services, field, picture);
+  const { fields, photoFormats } = await window.getBenchmarkData();
+  const pictures = await Promise.all(
+    photoFormats.map((format) => services.images.encodeJpeg(PIT_WALL_PICTURE.uri, format)),
+  );
+  const addPicture = (session, index) => ({
+    ...session,
+    picture: pictures[index % pictures.length],
+  });
+  for (const field of fields)
+    await seedField(services, { ...field, sessions: field.sessions.map(addPicture) });
 }
 
 async function startPreview() {

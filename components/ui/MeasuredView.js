@@ -7,8 +7,7 @@ export function MeasuredView({ children, ...viewProps }) {
 
   function handleLayout(event) {
     const { width, height } = event.nativeEvent.layout;
-    // A covered screen can be laid out with no width.
-    if (width > 0) setSize({ width, height });
+    setSize({ width, height });
   }
 
   return (

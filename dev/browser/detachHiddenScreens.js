@@ -1,7 +1,7 @@
 const TRANSITION_DURATION_MS = 350;
 
-/** A phone detaches an inactive tab. In a browser it would stay focusable behind the active one. */
-export function detachHiddenScreens() {
+/** An inactive tab would stay focusable behind the active one. */
+function makeHiddenElementsInert() {
   function handleMutation({ target }) {
     const updateInertState = () => (target.inert = target.ariaHidden === 'true');
     if (target.inert) updateInertState();
@@ -12,4 +12,22 @@ export function detachHiddenScreens() {
     subtree: true,
     attributeFilter: ['aria-hidden'],
   });
+}
+
+/** A covered screen would get layout events with no size, and its list would render every row. */
+function dropLayoutEventsOfHiddenElements() {
+  const isDisplayed = ({ target }) => target.getClientRects().length > 0;
+  window.ResizeObserver = class extends window.ResizeObserver {
+    constructor(callback) {
+      super((entries, observer) => {
+        if (entries.some(isDisplayed)) callback(entries.filter(isDisplayed), observer);
+      });
+    }
+  };
+}
+
+/** Makes the browser treat a hidden screen as a phone treats a detached one. */
+export function detachHiddenScreens() {
+  makeHiddenElementsInert();
+  dropLayoutEventsOfHiddenElements();
 }

@@ -39,8 +39,8 @@ async function buildResults(services, { general, depthsCm = [], layers, levels }
   return results;
 }
 
-async function seedSession(services, { fieldId, description, picture }) {
-  const { general, depthsCm, layers, levels, ...properties } = description;
+async function seedSession(services, fieldId, description) {
+  const { general, depthsCm, layers, levels, picture, ...properties } = description;
   const results = await buildResults(services, { general, depthsCm, layers, levels }, picture);
   const createdAt = getNoonTimestamp(properties.date);
   const session = {
@@ -88,7 +88,7 @@ export async function seedField(services, { field, sessions = [], actions = [] }
     }
   });
   for (const description of sessions) {
-    await seedSession(services, { fieldId, description, picture });
+    await seedSession(services, fieldId, { picture, ...description });
   }
   return fieldId;
 }
