@@ -21,11 +21,13 @@ export function LineCanvas({ photo, editor, size }) {
   function renderLabel(line, index) {
     const isSelected = line.id === selectedLine?.id;
     const depth = line.depthCm === undefined ? '? cm' : formatDepth(line.depthCm);
+    const roomAbove = (line.points[0].y - (lines[index - 1]?.points[0].y ?? 0)) * size.height;
+    const selectedStyle = roomAbove > sizes.button ? styles.raisedLabel : styles.indentedLabel;
     const unselectedVariant = line.errorCode ? 'invalid' : 'normal';
     return (
       <Touchable
         aria-label={t('structure.selectLine', { number: index + 1, depth })}
-        style={[styles.label, isSelected && styles.selectedLabel]}
+        style={[styles.label, isSelected && selectedStyle]}
         onPress={() => editor.selectLine(line.id)}
       >
         <DepthLabel text={depth} variant={isSelected ? 'selected' : unselectedVariant} />
@@ -50,8 +52,9 @@ export function LineCanvas({ photo, editor, size }) {
 
 const styles = StyleSheet.create({
   label: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  // Moved clear of the line's first handle, and transparent to touches meant for it.
-  selectedLabel: { left: HANDLE_SIZE, pointerEvents: 'none' },
+  // The selected line's label moves clear of its first handle, and lets touches through.
+  raisedLabel: { top: -HANDLE_SIZE - spacing.xs, pointerEvents: 'none' },
+  indentedLabel: { left: HANDLE_SIZE, pointerEvents: 'none' },
   handle: {
     position: 'absolute',
     width: HANDLE_SIZE,
