@@ -27,6 +27,8 @@ function createProject({ platform, testMatch }) {
 process.env.TZ = 'Europe/Stockholm';
 
 module.exports = {
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 120_000,
   projects: [
     createProject({ platform: 'android', testMatch: ['<rootDir>/**/__tests__/*.test.js'] }),
