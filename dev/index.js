@@ -36,8 +36,9 @@ async function loadBenchmarkData(services) {
     ...session,
     picture: pictures[index % pictures.length],
   });
-  for (const field of fields)
+  for (const field of fields) {
     await seedField(services, { ...field, sessions: field.sessions.map(addPicture) });
+  }
 }
 
 async function startPreview() {
