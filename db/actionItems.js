@@ -1,5 +1,9 @@
 import { IN_JSON_LIST, upsertRow } from './statements';
 
+export function serializeActionItem(item) {
+  return { ...item, done: Number(item.done) };
+}
+
 /** Returns the action items of the given fields, in the order in which they were added. */
 export async function listActionItems(sql, fieldIds) {
   const rows = await sql.getAllAsync(
@@ -11,7 +15,7 @@ export async function listActionItems(sql, fieldIds) {
 
 /** Inserts or updates a complete action item record. */
 export function saveActionItem(sql, item) {
-  return upsertRow(sql, 'actionItems', { ...item, done: Number(item.done) });
+  return upsertRow(sql, 'actionItems', serializeActionItem(item));
 }
 
 /**

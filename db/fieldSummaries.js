@@ -1,4 +1,4 @@
-import { NEWEST_FIRST } from './sessionSql';
+import { HAS_RESULT, NEWEST_FIRST } from './sessionSql';
 
 function selectLatestSessionId(resultTable) {
   return `(
@@ -8,17 +8,13 @@ function selectLatestSessionId(resultTable) {
   )`;
 }
 
-const HAS_RESULT = `(
-  sessions.id IN (SELECT sessionId FROM generalResults)
-  OR sessions.id IN (SELECT sessionId FROM profilePhotos)
-  OR sessions.id IN (SELECT sessionId FROM infiltrationLevels)
-)`;
+const HAS_ANY_RESULT = `(${Object.values(HAS_RESULT).join(' OR ')})`;
 
 const SELECT_SUMMARIES = `
   SELECT fields.id, name, areaHa, crop, farmName, totalScore, verdict, unknownCount,
     fileName AS photoFileName,
     coalesce(
-      (SELECT date FROM sessions WHERE fieldId = fields.id AND ${HAS_RESULT} ${NEWEST_FIRST} LIMIT 1),
+      (SELECT date FROM sessions WHERE fieldId = fields.id AND ${HAS_ANY_RESULT} ${NEWEST_FIRST} LIMIT 1),
       (SELECT max(date) FROM sessions WHERE fieldId = fields.id)
     ) AS lastTestDate,
     (

@@ -4,6 +4,10 @@ import { upsertRow } from './statements';
 const SELECT_FIELDS = `
   SELECT id, name, areaHa, crop, notes, farmName, soilType, createdAt, updatedAt FROM fields`;
 
+export function serializeField(field) {
+  return { ...field, nameKey: getNameKey(field.name) };
+}
+
 export function listFields(sql) {
   return sql.getAllAsync(`${SELECT_FIELDS} ORDER BY rowid`);
 }
@@ -15,7 +19,7 @@ export function getField(sql, fieldId) {
 
 /** Inserts or updates a complete field record. */
 export function saveField(sql, field) {
-  return upsertRow(sql, 'fields', { ...field, nameKey: getNameKey(field.name) });
+  return upsertRow(sql, 'fields', serializeField(field));
 }
 
 /** Deletes the field with its sessions and action items, and queues its photos for cleanup. */

@@ -1,6 +1,7 @@
-import { getNameKey } from '../domain/names';
-import { saveField } from './fields';
-import { parseSessionRow } from './sessions';
+import { serializeActionItem } from './actionItems';
+import { saveField, serializeField } from './fields';
+import { parseSessionRow, serializeSession } from './sessions';
+import { HAS_RESULT } from './sessionSql';
 import { IN_JSON_LIST, insertRows } from './statements';
 
 /** The field or session that owns each row, by section of the export file. */
@@ -29,8 +30,8 @@ export async function getOwnerIds(sql, section, ids) {
 export async function listStoredSessions(sql, sessionIds) {
   const rows = await sql.getAllAsync(
     `SELECT sessions.*, profilePhotos.id AS photoId, fileName,
-       sessions.id IN (SELECT sessionId FROM generalResults) AS hasAnswers,
-       sessions.id IN (SELECT sessionId FROM infiltrationLevels) AS hasLevels
+       ${HAS_RESULT.general} AS hasAnswers,
+       ${HAS_RESULT.infiltration} AS hasLevels
      FROM sessions LEFT JOIN profilePhotos ON sessionId = sessions.id
      WHERE sessions.id ${IN_JSON_LIST}`,
     [JSON.stringify(sessionIds)],
@@ -47,8 +48,7 @@ export async function listStoredSessions(sql, sessionIds) {
 }
 
 export function insertFields(sql, fields) {
-  const rows = fields.map((field) => ({ ...field, nameKey: getNameKey(field.name) }));
-  return insertRows(sql, 'fields', rows);
+  return insertRows(sql, 'fields', fields.map(serializeField));
 }
 
 /** Updates stored fields, also if they exchange names with each other. */
@@ -61,14 +61,9 @@ export async function updateFields(sql, fields) {
 }
 
 export function insertSessions(sql, sessions) {
-  const rows = sessions.map((session) => ({
-    ...session,
-    selectedSubtests: JSON.stringify(session.selectedSubtests),
-  }));
-  return insertRows(sql, 'sessions', rows);
+  return insertRows(sql, 'sessions', sessions.map(serializeSession));
 }
 
 export function insertActionItems(sql, items) {
-  const rows = items.map((item) => ({ ...item, done: Number(item.done) }));
-  return insertRows(sql, 'actionItems', rows);
+  return insertRows(sql, 'actionItems', items.map(serializeActionItem));
 }

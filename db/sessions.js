@@ -3,7 +3,7 @@ import { sortSubtests } from '../domain/subtests';
 import { NEWEST_FIRST } from './sessionSql';
 import { updateRow, upsertRow } from './statements';
 
-function serializeSession(session) {
+export function serializeSession(session) {
   if (!session.selectedSubtests) return session;
   return { ...session, selectedSubtests: JSON.stringify(sortSubtests(session.selectedSubtests)) };
 }
