@@ -1,30 +1,22 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useFeedback } from '../providers/feedback';
 import { useTranslator } from '../providers/translator';
+import { useDiscardDialog } from './useDiscardDialog';
 
 /**
  * Asks before the screen closes while `hasUnsavedChanges`.
  * Returns `releaseGuard`, to call once the changes are saved.
  */
 export function useDiscardGuard(hasUnsavedChanges) {
-  const { askConfirmation } = useFeedback();
+  const askToDiscard = useDiscardDialog();
   const { t } = useTranslator();
   const navigation = useNavigation();
   const isReleasedRef = useRef(false);
 
-  function askToDiscard() {
-    return askConfirmation({
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    });
-  }
-
   usePreventRemove(hasUnsavedChanges, async ({ data: { action } }) => {
-    if (isReleasedRef.current || (await askToDiscard())) navigation.dispatch(action);
+    if (isReleasedRef.current || (await askToDiscard(t('common.discardMessage')))) {
+      navigation.dispatch(action);
+    }
   });
 
   return function releaseGuard() {

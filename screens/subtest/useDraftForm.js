@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { saveDraft } from '../../db/drafts';
-import { useFeedback } from '../../providers/feedback';
+import { useDiscardDialog } from '../../hooks/useDiscardDialog';
 import { useServices } from '../../providers/services';
 import { useTranslator } from '../../providers/translator';
 
@@ -12,7 +12,7 @@ import { useTranslator } from '../../providers/translator';
  */
 export function useDraftForm({ sessionId, subtest, initialValues }) {
   const { database, logError } = useServices();
-  const { askConfirmation } = useFeedback();
+  const askToDiscard = useDiscardDialog();
   const { t } = useTranslator();
   const queryClient = useQueryClient();
   const { control, getValues, setValue } = useForm({ defaultValues: initialValues });
@@ -42,13 +42,7 @@ export function useDraftForm({ sessionId, subtest, initialValues }) {
   /** Resolves to whether the screen may close: the draft is saved, or the user gives it up. */
   async function confirmExit() {
     if (!isDraftUnsaved || (await writeDraft())) return true;
-    return askConfirmation({
-      title: t('common.discardTitle'),
-      message: t('errors.draftMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    });
+    return askToDiscard(t('errors.draftMessage'));
   }
 
   return { values, getValues, updateValues, writeDraft, isDraftUnsaved, confirmExit };
